@@ -1,0 +1,3 @@
+import type { Notices } from '../notifications/records';
+
+export const adminNotices = {} satisfies Notices;

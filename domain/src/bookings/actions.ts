@@ -1,0 +1,5 @@
+import { refusalsOf, type Actions } from '../core';
+
+export const bookingsActions = {} satisfies Actions;
+
+export const bookingsRefusal = refusalsOf('bookings', []);

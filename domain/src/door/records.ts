@@ -1,0 +1,1 @@
+export type DoorCollections = Record<never, never>;

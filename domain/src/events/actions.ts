@@ -1,0 +1,5 @@
+import { refusalsOf, type Actions } from '../core';
+
+export const eventsActions = {} satisfies Actions;
+
+export const eventsRefusal = refusalsOf('events', []);

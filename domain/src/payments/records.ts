@@ -1,0 +1,1 @@
+export type PaymentsCollections = Record<never, never>;

@@ -1,0 +1,1 @@
+export type SalesCollections = Record<never, never>;

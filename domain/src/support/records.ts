@@ -1,0 +1,1 @@
+export type SupportCollections = Record<never, never>;

@@ -1,0 +1,1 @@
+export type TicketsCollections = Record<never, never>;

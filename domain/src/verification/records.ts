@@ -1,0 +1,1 @@
+export type VerificationCollections = Record<never, never>;
