@@ -1,0 +1,3 @@
+    match /users/{id} {
+      allow get: if isUser(id);
+    }

@@ -1,0 +1,11 @@
+import type { Context } from './context';
+
+export type Obligation =
+  'openBookings' | 'disputeWindow' | 'liveEvents' | 'unsentMoney' | 'upcomingTickets';
+
+/** A feature's part in deleting an account. */
+export interface Departure {
+  waitsFor?(context: Context, uid: string): Promise<Obligation[]>;
+  /** Removes or anonymises what the feature holds about the person. Safe to run twice. */
+  erase(context: Context, uid: string): Promise<void>;
+}

@@ -1,0 +1,23 @@
+import type { Details, NoticeKind } from '@footlight/domain';
+import type { Context } from './context';
+import type { Writer } from './writer';
+
+export interface Notice {
+  userId: string;
+  kind: NoticeKind;
+  path: string;
+  details?: Details;
+  /** A fixed id, where the cause may be repeated. */
+  id?: string;
+}
+
+/** Writes the notification with its cause, so that neither exists without the other. */
+export function notify(
+  context: Context,
+  writer: Writer,
+  { id, details = {}, ...notice }: Notice,
+): void {
+  const notifications = context.collection('notifications');
+  const ref = id ? notifications.doc(id) : notifications.doc();
+  writer.set(ref, { ...notice, id: ref.id, details, readAt: null, createdAt: context.now() });
+}
