@@ -1,0 +1,21 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { useTheme } from '../theme/theme';
+import { Field, inputBox, type FieldProps } from './Field';
+
+export type TextFieldProps = FieldProps & TextInputProps & { ref?: Ref<TextInput> };
+
+export function TextField({ label, hint, error, ...input }: TextFieldProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.muted}
+        className={`${inputBox(error)} py-3 font-regular text-[16px] text-ink`}
+        style={input.multiline && { minHeight: 110, textAlignVertical: 'top' }}
+        {...input}
+      />
+    </Field>
+  );
+}

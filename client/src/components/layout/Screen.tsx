@@ -1,0 +1,113 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOnline } from '../../provider/online';
+import { Notice } from '../feedback/Notice';
+import { Text } from '../text/Text';
+import { BackButton } from './BackButton';
+
+interface Props extends PropsWithChildren {
+  title?: string;
+  /** A tab has a large title, no way back, and the tab bar under it. */
+  isTab?: boolean;
+  /** Buttons at the header's end. */
+  actions?: ReactNode;
+  onBack?(): void;
+  /** Replaces the header; null shows none. */
+  header?: ReactNode;
+  /** A picture from edge to edge that scrolls with the page, with Back and `actions` over it. */
+  hero?: ReactNode;
+  /** Fixed at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content is a list that scrolls itself; it then has no padding either. */
+  scrolls?: boolean;
+  offlineText?: string;
+}
+
+const COLUMN = 'w-full max-w-column self-center';
+
+export function Screen({
+  title,
+  isTab,
+  actions,
+  onBack,
+  header,
+  hero,
+  footer,
+  scrolls = true,
+  offlineText,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const bottom = isTab ? 0 : insets.bottom;
+
+  const titleBar = !hero && (
+    <View
+      className={`min-h-[60px] flex-row items-center gap-1 ${isTab ? 'px-4 pt-2' : 'pl-1.5 pr-3'}`}
+    >
+      {!isTab && <BackButton onPress={onBack} />}
+      <Text
+        role={title ? 'heading' : undefined}
+        variant={isTab ? 'title' : 'card'}
+        numberOfLines={2}
+        className="flex-1"
+      >
+        {title}
+      </Text>
+      {actions}
+    </View>
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <View
+        className="flex-1 bg-canvas"
+        style={{ paddingTop: insets.top, paddingBottom: footer ? 0 : bottom }}
+      >
+        <View className={COLUMN}>
+          {header === undefined ? titleBar : header}
+          {!isOnline && (
+            <View className="px-4 py-2">
+              <Notice
+                icon="cloud-off-outline"
+                tone="ink"
+                title={offlineText ?? t('offline.banner')}
+              />
+            </View>
+          )}
+        </View>
+        <View className={`flex-1 ${COLUMN}`}>
+          {scrolls ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              showsVerticalScrollIndicator={false}
+              contentContainerClassName="grow"
+            >
+              {hero}
+              <View className={`grow gap-3 px-4 pb-6 ${hero ? 'pt-3' : 'pt-1'}`}>{children}</View>
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {hero && (
+            <>
+              <View className="absolute left-4 top-3">
+                <BackButton look="overPicture" onPress={onBack} />
+              </View>
+              <View className="absolute right-4 top-3 flex-row gap-2">{actions}</View>
+            </>
+          )}
+        </View>
+        {footer && (
+          <View className="bg-surface" style={{ paddingBottom: Math.max(bottom, 16) }}>
+            <View className={`gap-2 px-4 pt-3 ${COLUMN}`}>{footer}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

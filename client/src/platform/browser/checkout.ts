@@ -1,0 +1,3 @@
+import type { CheckoutPlatform } from '../types/checkout';
+
+export const checkout: CheckoutPlatform = {};

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Field, inputBox } from '../../components/form/Field';
+import { useTheme } from '../../components/theme/theme';
+import type { MomentInputProps, PickersPlatform } from '../types/pickers';
+
+function MomentInput({ label, hint, error, mode, value, onChange }: MomentInputProps): ReactNode {
+  const { scheme } = useTheme();
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <input
+        type={mode}
+        aria-label={label}
+        max={mode === 'date' ? '2099-12-31' : undefined}
+        value={value ?? ''}
+        onChange={({ target }) => onChange(target.value || null)}
+        className={`${inputBox(error)} w-full min-w-0 font-regular text-[16px] text-ink`}
+        style={{ colorScheme: scheme }}
+      />
+    </Field>
+  );
+}
+
+export const pickers: PickersPlatform = { MomentInput };

@@ -1,0 +1,3 @@
+import type { CalendarPlatform } from '../types/calendar';
+
+export const calendar: CalendarPlatform = {};

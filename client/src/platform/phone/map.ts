@@ -1,0 +1,3 @@
+import type { MapPlatform } from '../types/map';
+
+export const map: MapPlatform = {};

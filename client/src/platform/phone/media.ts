@@ -1,0 +1,3 @@
+import type { MediaPlatform } from '../types/media';
+
+export const media: MediaPlatform = {};

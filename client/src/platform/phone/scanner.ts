@@ -1,0 +1,3 @@
+import type { ScannerPlatform } from '../types/scanner';
+
+export const scanner: ScannerPlatform = {};

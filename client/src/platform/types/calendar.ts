@@ -1,0 +1,1 @@
+export type CalendarPlatform = Record<never, never>;

@@ -1,0 +1,1 @@
+export type CheckoutPlatform = Record<never, never>;

@@ -1,0 +1,1 @@
+export type MapPlatform = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ScannerPlatform = Record<never, never>;

@@ -1,0 +1,5 @@
+import type { Persistence } from 'firebase/auth';
+
+export interface SessionPlatform {
+  persistence: Persistence;
+}

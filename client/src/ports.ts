@@ -1,0 +1,31 @@
+export interface LocalFile {
+  uri: string;
+  contentType: string;
+}
+
+export interface MediaStore {
+  /** `onProgress` goes from 0 to 1. */
+  upload(file: LocalFile, key: string, onProgress?: (share: number) => void): Promise<void>;
+  /** Refuses people outside the key's audience. */
+  url(key: string): Promise<string>;
+  delete(key: string): Promise<void>;
+}
+
+export interface PushMessage {
+  title: string;
+  body: string;
+  path: string;
+  /** True when the person tapped it, false when it arrived while the app was open. */
+  wasOpened: boolean;
+}
+
+export interface PushService {
+  /** The device's token, or null if the person refuses notifications. */
+  register(): Promise<string | null>;
+  onMessage(listener: (message: PushMessage) => void): () => void;
+}
+
+export interface Ports {
+  media: MediaStore;
+  push: PushService;
+}

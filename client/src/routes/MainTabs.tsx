@@ -1,0 +1,48 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabBar } from '../components/layout/TabBar';
+import { useUnreadCount } from '../services/chat/unread';
+import { routes } from './features';
+
+const Tab = createBottomTabNavigator();
+
+const TABS = [
+  { name: 'Discover', icon: 'compass-outline', activeIcon: 'compass' },
+  { name: 'Events', icon: 'ticket-confirmation-outline', activeIcon: 'ticket-confirmation' },
+  { name: 'Calendar', icon: 'calendar-month-outline', activeIcon: 'calendar-month' },
+  { name: 'Inbox', icon: 'message-text-outline', activeIcon: 'message-text' },
+  { name: 'Profile', icon: 'account-outline', activeIcon: 'account' },
+] as const;
+
+const Unbuilt = (): null => null;
+
+export function MainTabs(): ReactNode {
+  const { t } = useTranslation();
+  const unread = useUnreadCount();
+  const tabs = TABS.map((tab) => ({
+    ...tab,
+    label: t(`tabs.${tab.name}`),
+    badge: tab.name === 'Inbox' ? unread : 0,
+  }));
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state, navigation }) => (
+        <TabBar
+          tabs={tabs}
+          activeIndex={state.index}
+          onSelect={(name) => navigation.navigate(name)}
+        />
+      )}
+    >
+      {TABS.map(({ name }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={(routes[name]?.screen ?? Unbuilt) as ComponentType}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

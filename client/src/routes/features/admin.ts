@@ -1,0 +1,7 @@
+import type { Routes } from '../Routes';
+
+export type AdminParams = {
+  Admin: { section?: string; id?: string } | undefined;
+};
+
+export const adminRoutes: Routes<AdminParams> = {};

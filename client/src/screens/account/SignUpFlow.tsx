@@ -1,0 +1,1 @@
+export { SignInFlow as SignUpFlow } from './SignInFlow';
