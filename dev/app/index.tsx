@@ -1,0 +1,20 @@
+import { createApp } from '@footlight/client/src/createApp';
+import { platform } from '@footlight/client/src/platform';
+import { registerRootComponent } from 'expo';
+import { firebase } from './firebase';
+import { localMediaStore } from './localMediaStore';
+import { LoginSwitcher } from './LoginSwitcher';
+import { stack } from './stack';
+
+const Footlight = createApp({
+  firebase,
+  platform,
+  settings: { currency: process.env.EXPO_PUBLIC_CURRENCY ?? 'USD', webUrl: stack.url('app') },
+  ports: { media: localMediaStore },
+});
+
+registerRootComponent(() => (
+  <LoginSwitcher>
+    <Footlight />
+  </LoginSwitcher>
+));

@@ -1,0 +1,1 @@
+module.exports = require('@footlight/client/tailwind.config');

@@ -1,0 +1,14 @@
+import which from 'which';
+
+export const CHROMIUM_FLAGS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+];
+
+export function chromiumPath(): string {
+  const path = process.env.FOOTLIGHT_CHROMIUM ?? which.sync('chromium', { nothrow: true });
+  if (!path)
+    throw new Error('Chromium is missing. Put `chromium` on PATH or set FOOTLIGHT_CHROMIUM.');
+  return path;
+}

@@ -1,0 +1,32 @@
+import { test as base } from '@playwright/test';
+import { joinRunningWorld } from '../../dev/world/world';
+import { testStack } from './testStack';
+
+export { expect } from '@playwright/test';
+
+/**
+ * `world` builds data behind the running app. `open(uid, path, contextOptions)` gives that person a
+ * device of their own; a null uid is signed out.
+ */
+export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  world: [({}, use) => use(joinRunningWorld(testStack)), { scope: 'worker' }],
+  open: async ({ browser }, use) => {
+    const devices = [];
+    const crashes = [];
+    await use(async (uid, path = '/', options = {}) => {
+      const device = await browser.newContext({ reducedMotion: 'reduce', ...options });
+      devices.push(device);
+      await device.route(
+        (url) => url.protocol.startsWith('http') && url.hostname !== testStack.host,
+        (route) => route.abort(),
+      );
+      const page = await device.newPage();
+      page.on('pageerror', (error) => crashes.push(error.stack ?? error.message));
+      await page.goto(uid ? `${path}#as=${uid}` : path);
+      return page;
+    });
+    base.expect.soft(crashes).toEqual([]);
+    await Promise.all(devices.map((device) => device.close()));
+  },
+});

@@ -1,0 +1,15 @@
+import { startEmulators } from '../../dev/stack/emulators';
+import { assembleRules } from '../../scripts/assembleRules';
+import { testStack } from './testStack';
+
+export default async function setup() {
+  assembleRules();
+  const isRunning = await fetch(testStack.url('firestore')).then(
+    ({ ok }) => ok,
+    () => false,
+  );
+  if (isRunning) return undefined;
+  const emulators = startEmulators({ addresses: testStack });
+  await emulators.ready;
+  return emulators.stop;
+}
