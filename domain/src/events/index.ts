@@ -1,2 +1,4 @@
 export * from './actions';
+export * from './nearby';
+export * from './phase';
 export * from './records';

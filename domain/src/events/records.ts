@@ -1,6 +1,15 @@
 import type { Point, Span } from '../core';
 import type { City } from '../places/records';
 
+export const EVENT_CATEGORIES = [
+  'club',
+  'concert',
+  'comedy',
+  'dance',
+  'festival',
+  'other',
+] as const;
+export type EventCategory = (typeof EVENT_CATEGORIES)[number];
 export type EventStatus = 'draft' | 'published' | 'cancelled' | 'ended';
 
 export interface LineupAct {
@@ -29,7 +38,12 @@ export interface LiveEvent extends Span, Point {
   salesStopped: boolean;
   /** When the date or venue last changed. Earlier buyers may take a refund until the start. */
   changedAt: Date | null;
+  /** The geohash cell of the pin, by which nearby events are found. */
+  cell: string;
+  /** The cheapest tier's, so that a list needs no tiers. */
+  fromPriceCents: number | null;
   currency: string;
+  publishedAt: Date | null;
   createdAt: Date;
 }
 
@@ -46,7 +60,25 @@ export interface TicketTier {
   order: number;
 }
 
+/** Holds its own copy of the event, which the act can't read while it is a draft. */
+export interface LineupInvitation extends Span {
+  id: string;
+  eventId: string;
+  promoterId: string;
+  promoterName: string;
+  entertainerId: string;
+  stageName: string;
+  thumbKey: string | null;
+  title: string;
+  posterKey: string | null;
+  timeZone: string;
+  place: string;
+  state: 'invited' | 'accepted' | 'declined';
+  createdAt: Date;
+}
+
 export interface EventsCollections {
+  lineupInvitations: LineupInvitation;
   events: LiveEvent;
   ticketTiers: TicketTier;
 }
