@@ -1,4 +1,10 @@
-import type { City, EntertainerProfile, Service, WeeklyWindow } from '@footlight/domain';
+import {
+  currencyDigits,
+  type City,
+  type EntertainerProfile,
+  type Service,
+  type WeeklyWindow,
+} from '@footlight/domain';
 import { NEW_YORK } from './cities';
 import { addVerified } from './people';
 import type { World } from './world';
@@ -53,6 +59,9 @@ export async function addAct(
     starCounts: [0, 0, 0, 0, 0],
     gigsPlayed: 0,
     usualReplyMinutes: null,
+    centsPerUnit: 10 ** currencyDigits(world.settings.currency),
+    queuedName: details.published === false ? null : stageName,
+    editedAt: world.now(),
     createdAt: world.now(),
     ...details,
   };

@@ -1,2 +1,5 @@
 export * from './actions';
+export * from './availability';
+export * from './derived';
+export * from './limits';
 export * from './records';

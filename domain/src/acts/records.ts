@@ -47,6 +47,12 @@ export interface EntertainerProfile extends ActDetails {
   starCounts: number[];
   gigsPlayed: number;
   usualReplyMinutes: number | null;
+  /** 100 for dollars, 1 for yen: how the security rules know the limits of a rate. */
+  centsPerUnit: number;
+  /** The stage name that support was last asked to look at. */
+  queuedName: string | null;
+  /** Stamped with each of the owner's edits, to the profile or to any of its records. */
+  editedAt: Date;
   createdAt: Date;
 }
 

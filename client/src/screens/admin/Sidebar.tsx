@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Avatar, Button, CountBadge, Icon, IconButton, Tappable, Text } from '../../components';
+import { useAccount } from '../../provider/account';
+import { useAppNavigation } from '../navigation';
+import type { ConsoleSection } from './ConsoleSection';
+import { useIsDesk } from './useIsDesk';
+
+function Waiting({ useWaiting }: { useWaiting(): number }): ReactNode {
+  return <CountBadge count={useWaiting()} />;
+}
+
+export function Sidebar({
+  sections,
+  open,
+}: {
+  sections: ConsoleSection[];
+  open: ConsoleSection;
+}): ReactNode {
+  const { t } = useTranslation('admin');
+  const navigation = useAppNavigation();
+  const { displayName, avatarKey } = useAccount();
+  const isDesk = useIsDesk();
+  const leave = (): void => navigation.popTo('Tabs', { screen: 'Profile' });
+  const entries = (
+    <View role="tablist" className={isDesk ? 'gap-1' : 'flex-row gap-1'}>
+      {sections.map(({ name, icon, title, useWaiting }) => (
+        <Tappable
+          key={name}
+          role="tab"
+          aria-selected={name === open.name}
+          onPress={() => navigation.setParams({ section: name, id: undefined })}
+          className={`min-h-11 flex-row items-center gap-3 rounded-control px-3 ${name === open.name ? 'bg-tint' : 'bg-transparent'}`}
+        >
+          <Icon name={icon} tone={name === open.name ? 'accent-ink' : 'muted'} />
+          <Text variant="strong" className="shrink grow">
+            {title()}
+          </Text>
+          {useWaiting && <Waiting useWaiting={useWaiting} />}
+        </Tappable>
+      ))}
+    </View>
+  );
+
+  if (!isDesk)
+    return (
+      <View className="flex-row gap-1 bg-surface p-2">
+        <IconButton icon="arrow-left" label={t('leave')} onPress={leave} />
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          {entries}
+        </ScrollView>
+      </View>
+    );
+  return (
+    <View className="w-[248px] gap-4 bg-surface p-3">
+      <View className="px-3 pt-3">
+        <Text variant="section">Footlight</Text>
+        <Text variant="label" tone="accent-ink">
+          {t('title')}
+        </Text>
+      </View>
+      <ScrollView>{entries}</ScrollView>
+      <View className="flex-row items-center gap-3 px-2">
+        <Avatar name={displayName} mediaKey={avatarKey} size={36} />
+        <Text variant="strong" className="flex-1">
+          {displayName}
+        </Text>
+      </View>
+      <Button look="quiet" label={t('leave')} onPress={leave} />
+    </View>
+  );
+}

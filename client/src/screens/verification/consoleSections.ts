@@ -1,0 +1,3 @@
+import type { ConsoleSection } from '../admin/ConsoleSection';
+
+export const consoleSections: ConsoleSection[] = [];

@@ -1,0 +1,3 @@
+    match /auditLog/{id} {
+      allow read: if isAdmin();
+    }

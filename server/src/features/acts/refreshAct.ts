@@ -1,0 +1,50 @@
+import { ACT_LIMITS, coverOf, dayIn, startingRateOf } from '@footlight/domain';
+import { isDeepStrictEqual } from 'node:util';
+import type { Context } from '../../core/context';
+import { find, list } from '../../core/read';
+import { galleryOf, servicesOf, weeklyHoursOf } from './queries';
+
+/** Rebuilds all that is derived from an act's own records, so a late or repeated run is harmless. */
+export function refreshAct(context: Context, id: string): Promise<void> {
+  const profileRef = context.collection('entertainerProfiles').doc(id);
+  const scheduleRef = context.collection('schedules').doc(id);
+  return context.db.runTransaction(async (transaction) => {
+    const profile = await find(profileRef, transaction);
+    if (!profile) return;
+    const { timeZone } = profile.baseCity;
+    const comingBlocks = context
+      .collection('blockedDates')
+      .where('entertainerId', '==', id)
+      .where('date', '>=', dayIn(context.now(), timeZone))
+      .orderBy('date')
+      .limit(ACT_LIMITS.blockedDaysAhead + 1);
+    const [user, schedule, gallery, services, hours, blocks] = await Promise.all([
+      find(context.collection('users').doc(id), transaction),
+      find(scheduleRef, transaction),
+      list(galleryOf(context, id), transaction),
+      list(servicesOf(context, id), transaction),
+      list(weeklyHoursOf(context, id), transaction),
+      list(comingBlocks, transaction),
+    ]);
+
+    const isVerified = user?.verification === 'verified';
+    const nextProfile = {
+      ...profile,
+      ...coverOf(gallery),
+      listed: isVerified && profile.published && user.roles.includes('entertainer'),
+      verifiedAt: isVerified ? user.verifiedAt : null,
+      startingRate: startingRateOf(services),
+    };
+    const nextSchedule = {
+      busy: [],
+      ...schedule,
+      id,
+      timeZone,
+      gapMinutes: profile.gapMinutes,
+      rules: hours.map(({ weekday, startMin, endMin }) => ({ weekday, startMin, endMin })),
+      blockedDates: blocks.map(({ date }) => date),
+    };
+    if (!isDeepStrictEqual(profile, nextProfile)) transaction.set(profileRef, nextProfile);
+    if (!isDeepStrictEqual(schedule, nextSchedule)) transaction.set(scheduleRef, nextSchedule);
+  });
+}
