@@ -1,2 +1,4 @@
 export * from './actions';
+export * from './payouts';
 export * from './records';
+export * from './timing';

@@ -1,0 +1,32 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import type { Context } from '../../core/context';
+import { notify } from '../../core/notify';
+import { load } from '../../core/read';
+import { paymentNotice } from './paymentNotice';
+import { trySending } from './trySending';
+
+/** Tries a queued refund now. A provider's failure isn't thrown: the sweep tries again. */
+export async function sendRefund(context: Context, id: string): Promise<void> {
+  const gateway = context.port('payments');
+  const ref = context.collection('refunds').doc(id);
+  const { state, failures, paymentId, amountCents, currency } = await load(ref);
+  if (state !== 'sending') return;
+  const paymentRef = context.collection('payments').doc(paymentId);
+  const payment = await load(paymentRef);
+  const { gatewayId } = payment;
+  const notice = paymentNotice(payment, amountCents);
+  await trySending(context, {
+    ref,
+    failures,
+    send: () => gateway.refund({ gatewayId, amountCents, currency, idempotencyKey: id }),
+    onSent(transaction) {
+      transaction.update(paymentRef, {
+        refundDueCents: FieldValue.increment(-amountCents),
+        refundedCents: FieldValue.increment(amountCents),
+      });
+      notify(context, transaction, { ...notice, kind: 'refundSent' });
+    },
+    onHandedToSupport: (transaction) =>
+      notify(context, transaction, { ...notice, kind: 'refundDelayed', id: `delayed_${id}` }),
+  });
+}
