@@ -1,7 +1,7 @@
 export const PROJECT_ID = 'demo-footlight';
 export const LOOPBACK = '127.0.0.1';
 
-const SERVICES = [
+export const SERVICES = [
   'app',
   'standIns',
   'auth',

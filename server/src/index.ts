@@ -3,7 +3,8 @@ import { createSmtpMailer } from './adapters/smtpMailer';
 import { readSettings } from './core/settings';
 import { createFunctions } from './createFunctions';
 
-const { FOOTLIGHT_SMTP_URL: smtpUrl, FOOTLIGHT_MAIL_FROM: mailFrom } = process.env;
+const smtpUrl = process.env.FOOTLIGHT_SMTP_URL;
+const mailFrom = process.env.FOOTLIGHT_MAIL_FROM;
 
 // An operator adds their payments, payouts, push and media adapters to `ports`.
 module.exports = createFunctions({
