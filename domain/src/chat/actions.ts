@@ -26,6 +26,7 @@ export const chatActions = {
     z.object({ actId: idSchema.optional(), bookingId: idSchema.optional() }),
   ),
   send: action()(draftMessageSchema.extend({ conversationId: idSchema })),
+  markRead: action()(z.object({ conversationId: idSchema })),
   setBlocked: action()(z.object({ userId: idSchema, isBlocked: z.boolean() })),
   blockedPeople: action<(Participant & { id: string })[]>()(z.object({})),
 } satisfies Actions;

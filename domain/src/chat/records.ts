@@ -16,7 +16,7 @@ export interface Conversation {
   people: Record<string, Participant>;
   /** Whose inbox lists it: nobody's before the first message, and not a blocker's. */
   listedFor: string[];
-  /** The booking that it was last opened from. */
+  /** The pair's newest booking, or the one that it was last opened from. */
   bookingId: string | null;
   lastAuthorId: string | null;
   lastBody: string;
@@ -39,11 +39,14 @@ export interface SupportLink {
 
 export interface Message {
   id: string;
+  /** Made on the sender's device. */
+  key: string;
   conversationId: string;
   authorId: string;
   body: string;
   imageKey: string | null;
   wasMasked: boolean;
+  wasRemoved: boolean;
   link: SupportLink | null;
   sentAt: Date;
 }

@@ -1,0 +1,3 @@
+    match /reports/{id} {
+      allow read: if isAdmin();
+    }

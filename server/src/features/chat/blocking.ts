@@ -1,0 +1,40 @@
+import { chatRefusal, commonRefusal, MAX_BLOCKED } from '@footlight/domain';
+import type { Handler } from '../../core/feature';
+import { requireRole } from '../../core/guards';
+import { find } from '../../core/read';
+import { pairConversationId, participantOf } from './conversations';
+
+export const setBlocked: Handler<'chat', 'setBlocked'> = (call, { userId, isBlocked }) =>
+  call.db.runTransaction(async (transaction) => {
+    const { blockedUserIds } = await requireRole(call, 'member', transaction);
+    const ref = call.collection('conversations').doc(pairConversationId([call.uid, userId]));
+    const conversation = await find(ref, transaction);
+    const others = blockedUserIds.filter((id) => id !== userId);
+    // The list of blocked people shows names, so a stranger's id must not get onto it.
+    if (isBlocked && !conversation) throw commonRefusal('notFound');
+    if (isBlocked && others.length >= MAX_BLOCKED)
+      throw chatRefusal('tooManyBlocked', { max: MAX_BLOCKED });
+
+    transaction.update(call.collection('users').doc(call.uid), {
+      blockedUserIds: isBlocked ? [...others, userId] : others,
+    });
+    if (!conversation?.lastAuthorId) return;
+    const including = (ids: string[], isIncluded: boolean): string[] => [
+      ...ids.filter((id) => id !== call.uid),
+      ...(isIncluded ? [call.uid] : []),
+    ];
+    transaction.update(ref, {
+      listedFor: including(conversation.listedFor, !isBlocked),
+      unreadBy: including(
+        conversation.unreadBy,
+        !isBlocked && Boolean(conversation.unread[call.uid]),
+      ),
+    });
+  });
+
+export const blockedPeople: Handler<'chat', 'blockedPeople'> = async (call) => {
+  const { blockedUserIds } = await requireRole(call, 'member');
+  return Promise.all(
+    blockedUserIds.map(async (id) => ({ id, ...(await participantOf(call, id)) })),
+  );
+};

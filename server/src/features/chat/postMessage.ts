@@ -1,0 +1,88 @@
+import {
+  chatRefusal,
+  checkDraft,
+  commonRefusal,
+  MESSAGES_PER_MINUTE,
+  MINUTE,
+  parseMediaKey,
+  type Conversation,
+  type DraftMessage,
+  type SupportLink,
+} from '@footlight/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { Call } from '../../core/feature';
+import { requireOwnFile } from '../../core/guards';
+import { fixedId } from '../../core/ids';
+import { notify, type Notice } from '../../core/notify';
+import { find } from '../../core/read';
+import { spendAllowance } from './allowance';
+
+interface Posting {
+  conversation: Conversation;
+  /** What is stored, if not what was typed. */
+  body?: string;
+  link?: SupportLink | null;
+  /** The recipient, and what they are told of their first unread message. */
+  notice?: Notice;
+}
+
+const PREVIEW_LENGTH = 120;
+
+/** Stores a message once for each key. `decide` may read and refuse, but not write. */
+export async function postMessage(
+  call: Call,
+  conversationId: string,
+  draft: DraftMessage,
+  decide: (transaction: Transaction) => Promise<Posting>,
+): Promise<void> {
+  checkDraft(draft);
+  if (draft.imageKey) {
+    if (parseMediaKey(draft.imageKey)?.conversationId !== conversationId)
+      throw commonRefusal('notAllowed');
+    await requireOwnFile(call, draft.imageKey, 'chat');
+  }
+  const ref = call
+    .collection('conversations/*/messages', conversationId)
+    .doc(fixedId(call.uid, draft.key));
+
+  await call.db.runTransaction(async (transaction) => {
+    if (await find(ref, transaction)) return;
+    const { conversation, body = draft.body, link = null, notice } = await decide(transaction);
+    if (
+      !(await spendAllowance(call, transaction, {
+        kind: 'messages',
+        most: MESSAGES_PER_MINUTE,
+        perMs: MINUTE,
+      }))
+    ) {
+      throw chatRefusal('flood', { max: MESSAGES_PER_MINUTE });
+    }
+    const sentAt = call.now();
+    const unread = { ...conversation.unread };
+    if (notice) {
+      if (!unread[notice.userId]) notify(call, transaction, notice);
+      unread[notice.userId] = (unread[notice.userId] ?? 0) + 1;
+    }
+    transaction.set(ref, {
+      id: ref.id,
+      key: draft.key,
+      conversationId,
+      authorId: call.uid,
+      body,
+      imageKey: draft.imageKey ?? null,
+      wasMasked: body !== draft.body,
+      wasRemoved: false,
+      link,
+      sentAt,
+    });
+    transaction.set(call.collection('conversations').doc(conversationId), {
+      ...conversation,
+      listedFor: conversation.participantIds,
+      lastAuthorId: call.uid,
+      lastBody: [...body].slice(0, PREVIEW_LENGTH).join(''),
+      lastMessageAt: sentAt,
+      unread,
+      unreadBy: conversation.participantIds.filter((id) => unread[id]),
+    });
+  });
+}
