@@ -2,33 +2,38 @@ import { parseMediaKey } from '@footlight/domain';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { MediaVault, StoredFile } from '../../../server/src/ports';
+import { describeContent } from './describeContent';
 
 export class LocalMediaVault implements MediaVault {
-  readonly state: { files: Record<string, StoredFile> } = { files: {} };
+  /** A deleted file stays as null, so that its key isn't used again. */
+  readonly state: { files: Record<string, StoredFile | null> } = { files: {} };
 
   constructor(readonly folder: string) {}
 
-  async put(key: string, base64: string): Promise<void> {
+  /** Takes base64 as well, which is how another process sends a file. */
+  async put(key: string, content: Buffer | string): Promise<void> {
     if (!parseMediaKey(key)) throw new Error('Not a media key');
-    const content = Buffer.from(base64, 'base64');
-    const { fileTypeFromBuffer } = await import('file-type');
-    const contentType = (await fileTypeFromBuffer(content))?.mime ?? 'application/octet-stream';
+    const bytes = typeof content === 'string' ? Buffer.from(content, 'base64') : content;
     await mkdir(path.dirname(path.join(this.folder, key)), { recursive: true });
-    await writeFile(path.join(this.folder, key), content);
-    this.state.files[key] = { bytes: content.length, contentType, durationSeconds: null };
+    await writeFile(path.join(this.folder, key), bytes);
+    this.state.files[key] = await describeContent(bytes);
   }
 
   async describe(key: string): Promise<StoredFile | null> {
     return this.state.files[key] ?? null;
   }
 
+  async wasDeleted(key: string): Promise<boolean> {
+    return this.state.files[key] === null;
+  }
+
   async keys(): Promise<string[]> {
-    return Object.keys(this.state.files);
+    return Object.keys(this.state.files).filter((key) => this.state.files[key]);
   }
 
   async delete(key: string): Promise<void> {
-    if (!parseMediaKey(key)) return;
-    Reflect.deleteProperty(this.state.files, key);
+    if (!parseMediaKey(key) || !this.state.files[key]) return;
+    this.state.files[key] = null;
     await rm(path.join(this.folder, key), { force: true });
   }
 
