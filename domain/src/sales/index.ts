@@ -1,2 +1,4 @@
 export * from './actions';
+export * from './buckets';
 export * from './records';
+export * from './totals';
