@@ -1,2 +1,7 @@
 export * from './actions';
+export * from './quote';
 export * from './records';
+export * from './refundSplit';
+export * from './reminders';
+export * from './slot';
+export * from './transitions';

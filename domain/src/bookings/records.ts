@@ -12,6 +12,45 @@ export type BookingState =
   | 'expired'
   | 'disputed';
 
+export const OCCASIONS = [
+  'birthday',
+  'wedding',
+  'party',
+  'corporate',
+  'clubNight',
+  'festival',
+  'other',
+] as const;
+export type Occasion = (typeof OCCASIONS)[number];
+
+export type BookingSide = 'customer' | 'entertainer';
+export type BookingActor = BookingSide | 'admin' | 'system';
+
+export type BookingStep =
+  | 'accept'
+  | 'decline'
+  | 'displace'
+  | 'withdraw'
+  | 'missReply'
+  | 'pay'
+  | 'missPayment'
+  | 'cancel'
+  | 'complete'
+  | 'dispute'
+  | 'settle'
+  | 'refundAll';
+
+export interface BookingMove {
+  step: BookingStep;
+  by: BookingActor;
+  at: Date;
+}
+
+export interface DisputeDecision {
+  refundPercent: number;
+  note: string;
+}
+
 export interface Quote {
   subtotalCents: number;
   feeCents: number;
@@ -37,7 +76,7 @@ export interface Booking extends Span, Rate, Quote {
   venueCity: City;
   venueLat: number;
   venueLng: number;
-  eventType: string;
+  eventType: Occasion;
   note: string;
   /** The promoter's event that this booking is for. */
   eventId: string | null;
@@ -45,7 +84,19 @@ export interface Booking extends Span, Rate, Quote {
   state: BookingState;
   paymentId: string | null;
   refundedCents: number;
+  /** The entertainer's share once it is settled: on completion, cancellation or a decision. */
+  earnedCents: number;
   cancelledBy: string | null;
+  /** What was said when declining, withdrawing, cancelling or disputing. */
+  reason: string;
+  decision: DisputeDecision | null;
+  /** The stars of its review, once there is one. */
+  rating: number | null;
+  /** At most five, since no step can be taken twice. */
+  history: BookingMove[];
+  /** When the clock next moves the booking on, and when someone is next reminded. */
+  dueAt: Date | null;
+  remindAt: Date | null;
   acceptedAt: Date | null;
   paidAt: Date | null;
   createdAt: Date;

@@ -1,2 +1,4 @@
 export * from './actions';
+export * from './eligibility';
+export * from './rating';
 export * from './records';
