@@ -48,6 +48,7 @@ export interface BookingMove {
 
 export interface DisputeDecision {
   refundPercent: number;
+  at: Date;
   note: string;
 }
 

@@ -6,6 +6,7 @@ import {
   distanceKm,
   HOUR,
   instantAt,
+  MINUTE,
   type Day,
   type Refusal,
   type Span,
@@ -56,4 +57,12 @@ export function gigVenueRefusal(
     km: Math.ceil(km),
     radiusKm: travelRadiusKm,
   });
+}
+
+/** The time that a gig takes out of an act's diary. */
+export function spanWithGap({ startAt, endAt }: Span, gapMinutes: number): Span {
+  return {
+    startAt: after(startAt, -gapMinutes * MINUTE),
+    endAt: after(endAt, gapMinutes * MINUTE),
+  };
 }

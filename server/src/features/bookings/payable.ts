@@ -1,12 +1,18 @@
-import { commonRefusal, paymentsRefusal, type ReturnCause } from '@footlight/domain';
+import { checkBookingStep, commonRefusal, Refusal, type ReturnCause } from '@footlight/domain';
 import { load } from '../../core/read';
 import type { Payable } from '../payments/payable';
+import { mayPerform, requirePerformer } from './bookableAct';
+import { catchUp } from './deadlines';
+import { moveBooking } from './moveBooking';
 
 export const bookingPayable: Payable = {
   async bill(call, id) {
     const booking = await load(call.collection('bookings').doc(id));
     if (booking.customerId !== call.uid) throw commonRefusal('notAllowed');
-    if (booking.state !== 'accepted') throw paymentsRefusal('nothingDue');
+    await catchUp(call, booking);
+    const transition = checkBookingStep(booking, 'pay', 'customer', call.now());
+    if (transition instanceof Refusal) throw transition;
+    await requirePerformer(call, booking.entertainerId);
     return {
       sellerId: booking.entertainerId,
       groupId: id,
@@ -20,17 +26,27 @@ export const bookingPayable: Payable = {
     };
   },
 
-  reads: (context, { purchase }) => [context.collection('bookings').doc(purchase.id)],
+  reads: (context, { purchase, sellerId }) => [
+    context.collection('bookings').doc(purchase.id),
+    context.collection('users').doc(sellerId),
+  ],
 
-  async settle(context, transaction, { paid, stored }) {
+  /** A booking is a group of its own, so there is one payment at most. A failed one changes nothing. */
+  async settle(context, transaction, { paid: [payment], stored }) {
     const refused = new Map<string, ReturnCause>();
-    for (const { id, purchase } of paid) {
-      const ref = context.collection('bookings').doc(purchase.id);
-      const booking = stored(ref);
-      if (booking?.state === 'accepted') {
-        transaction.update(ref, { state: 'paid', paymentId: id, paidAt: context.now() });
-      } else refused.set(id, booking?.paymentId ? 'alreadyPaid' : 'tooLate');
+    if (!payment) return refused;
+    const booking = stored(context.collection('bookings').doc(payment.purchase.id));
+    if (booking?.paymentId) return refused.set(payment.id, 'alreadyPaid');
+    if (!booking || !mayPerform(stored(context.collection('users').doc(payment.sellerId)))) {
+      return refused.set(payment.id, 'tooLate');
     }
+    const transition = checkBookingStep(booking, 'pay', 'customer', context.now());
+    if (transition instanceof Refusal) return refused.set(payment.id, 'tooLate');
+    await moveBooking(context, transaction, booking, {
+      transition,
+      by: 'customer',
+      paymentId: payment.id,
+    });
     return refused;
   },
 };

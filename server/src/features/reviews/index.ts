@@ -1,3 +1,7 @@
 import type { Feature } from '../../core/feature';
+import { replyToReview } from './replyToReview';
+import { writeReview } from './writeReview';
 
-export const reviews: Feature<'reviews'> = { handlers: {} };
+export const reviews: Feature<'reviews'> = {
+  handlers: { write: writeReview, reply: replyToReview },
+};

@@ -1,0 +1,3 @@
+    match /reviews/{id} {
+      allow read: if isUser(resource.data.authorId) || canSeeAct(resource.data.entertainerId);
+    }

@@ -1,0 +1,112 @@
+import {
+  bookingsRefusal,
+  bookingStateAt,
+  commonRefusal,
+  gigTimeRefusal,
+  gigVenueRefusal,
+  maskContacts,
+  newBooking,
+  overlaps,
+  type Booking,
+} from '@footlight/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { Call, Handler } from '../../core/feature';
+import { requireRole } from '../../core/guards';
+import { fixedId } from '../../core/ids';
+import { find, list, load } from '../../core/read';
+import { requireCity } from '../places/cities';
+import { tellParties } from './announce';
+import { requirePerformer } from './bookableAct';
+import { releaseUnpaidSlots } from './deadlines';
+
+const MAX_WAITING_WITH_ONE_ACT = 20;
+
+async function requireOwnEvent(call: Call, eventId: string): Promise<void> {
+  const { promoterId, status } = await load(call.collection('events').doc(eventId));
+  if (promoterId !== call.uid) throw commonRefusal('notAllowed');
+  if (status === 'cancelled' || status === 'ended') throw bookingsRefusal('eventClosed');
+}
+
+async function refuseRepeats(
+  call: Call,
+  transaction: Transaction,
+  booking: Booking,
+): Promise<void> {
+  const waiting = await list(
+    call
+      .collection('bookings')
+      .where('customerId', '==', booking.customerId)
+      .where('entertainerId', '==', booking.entertainerId)
+      .where('state', '==', 'requested')
+      .limit(MAX_WAITING_WITH_ONE_ACT),
+    transaction,
+  );
+  if (waiting.length === MAX_WAITING_WITH_ONE_ACT)
+    throw bookingsRefusal('tooManyWaiting', { limit: waiting.length });
+  if (
+    waiting.some(
+      (other) => overlaps(other, booking) && bookingStateAt(other, call.now()) === 'requested',
+    )
+  ) {
+    throw bookingsRefusal('alreadyRequested');
+  }
+}
+
+export const requestBooking: Handler<'bookings', 'request'> = async (call, input) => {
+  const customer = await requireRole(call, 'member');
+  const ref = call.collection('bookings').doc(fixedId(call.uid, input.requestKey));
+  const answer = { bookingId: ref.id };
+  const [earlier, service] = await Promise.all([
+    find(ref),
+    find(call.collection('services').doc(input.serviceId)),
+  ]);
+  if (earlier) return answer;
+  if (input.eventId) await requireOwnEvent(call, input.eventId);
+  if (!service?.active) throw bookingsRefusal('serviceGone');
+
+  const actId = service.entertainerId;
+  if (actId === call.uid) throw bookingsRefusal('ownAct');
+  const [performer, act] = await Promise.all([
+    requirePerformer(call, actId),
+    find(call.collection('entertainerProfiles').doc(actId)),
+  ]);
+  if (!act?.published) throw bookingsRefusal('actUnavailable');
+  if (performer.blockedUserIds.includes(call.uid) || customer.blockedUserIds.includes(actId)) {
+    throw bookingsRefusal('blocked');
+  }
+
+  const now = call.now();
+  const city = requireCity(input.cityId);
+  const span = { startAt: input.startAt, endAt: input.endAt };
+  const booking = newBooking(
+    {
+      ...{ id: ref.id, customer, act, service, city, span },
+      venueAddress: input.street,
+      eventType: input.eventType,
+      note: maskContacts(input.note, (customer.city ?? city).country),
+      eventId: input.eventId ?? null,
+      currency: call.settings.currency,
+    },
+    now,
+  );
+
+  await releaseUnpaidSlots(call, actId);
+  await call.db.runTransaction(async (transaction) => {
+    const [twin, schedule] = await Promise.all([
+      find(ref, transaction),
+      load(call.collection('schedules').doc(actId), transaction),
+    ]);
+    if (twin) return;
+    const refusal =
+      gigVenueRefusal(act, city) ??
+      gigTimeRefusal({ span, schedule, minHours: service.minHours, now });
+    if (refusal) throw refusal;
+    const { totalCents, currency } = booking;
+    if (totalCents !== input.shownTotalCents)
+      throw bookingsRefusal('priceChanged', { totalCents, currency });
+    await refuseRepeats(call, transaction, booking);
+    transaction.set(ref, booking);
+    tellParties(call, transaction, booking, { entertainer: 'bookingRequested' });
+  });
+  return answer;
+};
