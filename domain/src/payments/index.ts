@@ -1,4 +1,5 @@
 export * from './actions';
+export * from './earnings';
 export * from './payouts';
 export * from './records';
 export * from './timing';

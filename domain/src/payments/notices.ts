@@ -37,7 +37,7 @@ export const paymentsNotices = {
   paymentMismatched: {
     topic: 'money',
     en: [
-      'Your payment didn’t match the price',
+      'Your payment did not match the price',
       '{{amountCents}} for {{title}} is on its way back to you.',
     ],
     de: [
@@ -57,7 +57,7 @@ export const paymentsNotices = {
     topic: 'money',
     en: [
       'Your refund is delayed',
-      '{{amountCents}} for {{title}} couldn’t be sent and is now with support.',
+      '{{amountCents}} for {{title}} could not be sent and is now with support.',
     ],
     de: [
       'Deine Erstattung verzögert sich',
@@ -73,7 +73,7 @@ export const paymentsNotices = {
     topic: 'money',
     en: [
       'Your payout is delayed',
-      '{{amountCents}} for {{title}} couldn’t be sent and is now with support.',
+      '{{amountCents}} for {{title}} could not be sent and is now with support.',
     ],
     de: [
       'Deine Auszahlung verzögert sich',

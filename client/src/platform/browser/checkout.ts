@@ -1,3 +1,12 @@
 import type { CheckoutPlatform } from '../types/checkout';
 
-export const checkout: CheckoutPlatform = {};
+export const checkout: CheckoutPlatform = {
+  // The same tab, because a window opened after waiting for the server is blocked as a pop-up.
+  visitProvider: (url, returnUrl) =>
+    new Promise((resolve) => {
+      addEventListener('pageshow', ({ persisted }) => persisted && resolve());
+      // The browser's Back then counts as returning, and doesn't send the person off again.
+      history.replaceState(history.state, '', returnUrl);
+      location.assign(url);
+    }),
+};

@@ -1,3 +1,9 @@
+import { openAuthSessionAsync } from 'expo-web-browser';
 import type { CheckoutPlatform } from '../types/checkout';
 
-export const checkout: CheckoutPlatform = {};
+export const checkout: CheckoutPlatform = {
+  async visitProvider(url, returnUrl) {
+    // Without an ephemeral session, iOS would first ask whether to "sign in" to the provider.
+    await openAuthSessionAsync(url, returnUrl, { preferEphemeralSession: true });
+  },
+};
