@@ -1,4 +1,4 @@
-import { SEND_RETRY_DELAYS, type Payment, type Purchase } from '@footlight/domain';
+import { SEND_RETRY_DELAYS, type Outgoing, type Payment, type Purchase } from '@footlight/domain';
 import { load } from '../../server/src/core/read';
 import { sendPayouts, sendRefunds } from '../../server/src/features/payments/jobs';
 import { settlePayment } from '../../server/src/features/payments/settlePayment';
@@ -55,4 +55,18 @@ export async function exhaustRetries(world: World): Promise<void> {
     await sendRefunds(world);
     await sendPayouts(world);
   }
+}
+
+/** Leaves a refund or payout as its last failed try would, without the errors that those tries log. */
+export async function markFailed(
+  world: World,
+  name: 'refunds' | 'payouts',
+  id: string,
+): Promise<void> {
+  const failed: Partial<Outgoing> = {
+    state: 'failed',
+    failures: SEND_RETRY_DELAYS.length + 1,
+    dueAt: null,
+  };
+  await world.db.collection(name).doc(id).update(failed);
 }

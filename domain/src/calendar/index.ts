@@ -1,1 +1,3 @@
-export {};
+export * from './appointments';
+export * from './entries';
+export * from './months';

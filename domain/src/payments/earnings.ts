@@ -1,18 +1,32 @@
 import type { Booking } from '../bookings/records';
-import { after, dayIn, HOUR, shiftDay, type Day } from '../core';
+import { firstOfMonth } from '../calendar/months';
+import { after, dayIn, HOUR, type Day } from '../core';
 import { payoutIdOf, payoutStatus, type PayeeStanding, type PayoutStatus } from './payouts';
 import type { Payout } from './records';
 
 /** A payout, or the one that a paid gig will bring. */
-export interface Earning
-  extends Pick<Payout, 'id' | 'source' | 'title' | 'startAt' | 'timeZone' | 'amountCents' | 'commissionCents' | 'currency'> {
+export interface Earning extends Pick<
+  Payout,
+  | 'id'
+  | 'source'
+  | 'title'
+  | 'startAt'
+  | 'timeZone'
+  | 'amountCents'
+  | 'commissionCents'
+  | 'currency'
+> {
   status: PayoutStatus | 'upcoming';
   /** When it was sent, or else when it is to be. */
   payoutAt: Date;
 }
 
 export function earningOf(payout: Payout, standing: PayeeStanding): Earning {
-  return { ...payout, status: payoutStatus(payout, standing), payoutAt: payout.sentAt ?? payout.scheduledAt };
+  return {
+    ...payout,
+    status: payoutStatus(payout, standing),
+    payoutAt: payout.sentAt ?? payout.scheduledAt,
+  };
 }
 
 function expectedFrom(booking: Booking): Earning {
@@ -32,7 +46,11 @@ function expectedFrom(booking: Booking): Earning {
 }
 
 /** Everything still to come, soonest first. A gig that already has a payout counts once. */
-export function pendingEarnings(gigs: Booking[], payouts: Payout[], standing: PayeeStanding): Earning[] {
+export function pendingEarnings(
+  gigs: Booking[],
+  payouts: Payout[],
+  standing: PayeeStanding,
+): Earning[] {
   const all = [...gigs.map(expectedFrom), ...payouts.map((payout) => earningOf(payout, standing))];
   return [...new Map(all.map((earning) => [earning.id, earning])).values()].sort(
     (a, b) => a.payoutAt.getTime() - b.payoutAt.getTime(),
@@ -41,16 +59,6 @@ export function pendingEarnings(gigs: Booking[], payouts: Payout[], standing: Pa
 
 export function sumAmounts(records: { amountCents: number }[]): number {
   return records.reduce((sum, { amountCents }) => sum + amountCents, 0);
-}
-
-export function firstOfMonth(day: Day): Day {
-  return `${day.slice(0, 8)}01`;
-}
-
-/** The first days of `count` months, ending with this day's. */
-export function recentMonths(day: Day, count: number): Day[] {
-  const first = firstOfMonth(day);
-  return count === 0 ? [] : [...recentMonths(shiftDay(first, -1), count - 1), first];
 }
 
 export interface MonthTotal {

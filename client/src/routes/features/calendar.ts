@@ -1,3 +1,5 @@
+import { CalendarExportScreen } from '../../screens/calendar/CalendarExportScreen';
+import { CalendarScreen } from '../../screens/calendar/CalendarScreen';
 import type { Routes } from '../Routes';
 
 export type CalendarParams = {
@@ -5,4 +7,7 @@ export type CalendarParams = {
   CalendarExport: undefined;
 };
 
-export const calendarRoutes: Routes<CalendarParams> = {};
+export const calendarRoutes: Routes<CalendarParams> = {
+  Calendar: { path: 'calendar', screen: CalendarScreen },
+  CalendarExport: { path: 'calendar/export', screen: CalendarExportScreen },
+};

@@ -1,7 +1,17 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Button, Card, ErrorNotice, Icon, Notice, Screen, Skeleton, Text, useTheme } from '../../components';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  Icon,
+  Notice,
+  Screen,
+  Skeleton,
+  Text,
+  useTheme,
+} from '../../components';
 import { useFormat } from '../../locales/format';
 import { useCheckout, type Checkout } from '../../services/payments/checkout';
 import { useAppNavigation, type ScreenProps } from '../navigation';
@@ -33,7 +43,11 @@ function Progress({ phase, body }: { phase: Phase; body: string }): ReactNode {
   return (
     <View aria-live="polite" className="items-center gap-2 px-4 py-6">
       <View className="mb-2 h-24 w-24 items-center justify-center rounded-full border-8 border-tint bg-surface">
-        {mark ? <Icon {...mark} size={38} /> : <ActivityIndicator aria-hidden size="large" color={colors['accent-ink']} />}
+        {mark ? (
+          <Icon {...mark} size={38} />
+        ) : (
+          <ActivityIndicator aria-hidden size="large" color={colors['accent-ink']} />
+        )}
       </View>
       <Text variant="section" className="text-center">
         {t(`checkout.${phase}.title`)}
@@ -56,7 +70,9 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
   const isBooking = kind === 'booking';
 
   const leave = (): void =>
-    isBooking ? navigation.popTo('BookingDetail', { bookingId: id }) : navigation.popTo('Order', { orderId: id });
+    isBooking
+      ? navigation.popTo('BookingDetail', { bookingId: id })
+      : navigation.popTo('Order', { orderId: id });
   // A failed order has lost its seats, so its own screen offers the retry.
   const isOver = phase === 'paid' || (phase === 'failed' && !isBooking);
   const finish = useEffectEvent(leave);
@@ -65,7 +81,9 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
   }, [isOver]);
 
   const amount = payment && money(payment.amountCents, payment.currency);
-  const payLabel = amount ? t(phase === 'failed' ? 'checkout.payAgain' : 'checkout.pay', { amount }) : t('checkout.retry');
+  const payLabel = amount
+    ? t(phase === 'failed' ? 'checkout.payAgain' : 'checkout.pay', { amount })
+    : t('checkout.retry');
   const cause = payment?.returnedBecause ? t(`causes.${payment.returnedBecause}`) : '';
   const footer = (
     <>
@@ -79,9 +97,16 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
         />
       )}
       {payment && phase === 'returned' && (
-        <Button label={t('checkout.seeRefund')} onPress={() => navigation.replace('Receipt', { paymentId: payment.id })} />
+        <Button
+          label={t('checkout.seeRefund')}
+          onPress={() => navigation.replace('Receipt', { paymentId: payment.id })}
+        />
       )}
-      <Button look="link" label={t(isBooking ? 'checkout.backToBooking' : 'checkout.backToOrder')} onPress={leave} />
+      <Button
+        look="link"
+        label={t(isBooking ? 'checkout.backToBooking' : 'checkout.backToOrder')}
+        onPress={leave}
+      />
     </>
   );
 

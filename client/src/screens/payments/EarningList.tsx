@@ -2,7 +2,17 @@ import type { Earning } from '@footlight/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AmountRow, Button, Card, Divider, Icon, ListGroup, Sheet, Tappable, Text } from '../../components';
+import {
+  AmountRow,
+  Button,
+  Card,
+  Divider,
+  Icon,
+  ListGroup,
+  Sheet,
+  Tappable,
+  Text,
+} from '../../components';
 import { useFormat } from '../../locales/format';
 import { useAppNavigation } from '../navigation';
 import { EARNING_LOOKS } from './earningLooks';
@@ -19,13 +29,23 @@ function EarningSheet({ earning, onClose }: { earning: Earning; onClose(): void 
     else navigate('Sales', { eventId: source.id });
   };
   return (
-    <Sheet isOpen title={earning.title} onClose={onClose} footer={<Button look="quiet" label={t(`open.${source.kind}`)} onPress={open} />}>
+    <Sheet
+      isOpen
+      title={earning.title}
+      onClose={onClose}
+      footer={<Button look="quiet" label={t(`open.${source.kind}`)} onPress={open} />}
+    >
       <Text tone="muted">{dateTime(earning.startAt, earning.timeZone)}</Text>
       <Card>
-        <AmountRow label={t(`payout.gross.${source.kind}`)} amount={money(amountCents + commissionCents, currency)} />
+        <AmountRow
+          label={t(`payout.gross.${source.kind}`)}
+          amount={money(amountCents + commissionCents, currency)}
+        />
         <AmountRow
           label={t('payout.commission')}
-          amount={commissionCents > 0 ? money(-commissionCents, currency) : t('payout.noCommission')}
+          amount={
+            commissionCents > 0 ? money(-commissionCents, currency) : t('payout.noCommission')
+          }
         />
         <Divider />
         <AmountRow isTotal label={t('payout.title')} amount={money(amountCents, currency)} />
@@ -42,7 +62,10 @@ function EarningRow({ earning, onPress }: { earning: Earning; onPress(): void })
   const { icon, tone } = EARNING_LOOKS[status];
   const split =
     commissionCents > 0
-      ? t('earnings.split', { gross: price(amountCents + commissionCents, currency), commission: price(commissionCents, currency) })
+      ? t('earnings.split', {
+          gross: price(amountCents + commissionCents, currency),
+          commission: price(commissionCents, currency),
+        })
       : t('earnings.whole');
   return (
     <Tappable onPress={onPress} className="gap-1 py-3">
@@ -65,7 +88,13 @@ function EarningRow({ earning, onPress }: { earning: Earning; onPress(): void })
   );
 }
 
-export function EarningList({ title, earnings }: { title: string; earnings: Earning[] }): ReactNode {
+export function EarningList({
+  title,
+  earnings,
+}: {
+  title: string;
+  earnings: Earning[];
+}): ReactNode {
   const [openId, setOpenId] = useState<string>();
   const open = earnings.find(({ id }) => id === openId);
   if (earnings.length === 0) return null;

@@ -9,5 +9,11 @@ import { EARNING_LOOKS } from './earningLooks';
 export function EarningStatus({ earning: { status, payoutAt } }: { earning: Earning }): ReactNode {
   const { t } = useTranslation('payments');
   const date = useFormat().date(payoutAt);
-  return <Notice {...EARNING_LOOKS[status]} title={t(`status.${status}`, { date })} text={t(`explain.${status}`)} />;
+  return (
+    <Notice
+      {...EARNING_LOOKS[status]}
+      title={t(`status.${status}`, { date })}
+      text={t(`explain.${status}`)}
+    />
+  );
 }

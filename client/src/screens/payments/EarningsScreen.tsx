@@ -24,7 +24,10 @@ export function EarningsScreen({ route }: ScreenProps<'Earnings'>): ReactNode {
   const account = usePayoutAccount();
   const earnings = useEarnings(account.standing, useFormat().timeZone);
   const sent = useSentPayouts();
-  const { mutate: confirmLink, isPending: isConfirming } = useAction('payments', 'confirmPayoutLink');
+  const { mutate: confirmLink, isPending: isConfirming } = useAction(
+    'payments',
+    'confirmPayoutLink',
+  );
   const returned = route.params?.returned;
   useEffect(() => {
     if (returned) confirmLink({});
@@ -42,7 +45,14 @@ export function EarningsScreen({ route }: ScreenProps<'Earnings'>): ReactNode {
       <PayoutAccountRow account={account.data} />
     </ListGroup>
   ) : (
-    needsAccount && <Notice icon="bank-off-outline" tone="warn" title={t('account.missing')} text={t('account.why')} />
+    needsAccount && (
+      <Notice
+        icon="bank-off-outline"
+        tone="warn"
+        title={t('account.missing')}
+        text={t('account.why')}
+      />
+    )
   );
 
   return (
@@ -51,7 +61,11 @@ export function EarningsScreen({ route }: ScreenProps<'Earnings'>): ReactNode {
         {({ pending, months }) => (
           <>
             {pending.length === 0 && sent.data?.length === 0 ? (
-              <EmptyState icon="cash-multiple" title={t('earnings.emptyTitle')} body={t('earnings.emptyBody')} />
+              <EmptyState
+                icon="cash-multiple"
+                title={t('earnings.emptyTitle')}
+                body={t('earnings.emptyBody')}
+              />
             ) : (
               <EarningsSummary pending={pending} months={months} />
             )}
@@ -71,7 +85,9 @@ export function EarningsScreen({ route }: ScreenProps<'Earnings'>): ReactNode {
                 />
               )}
             </Loaded>
-            {sent.hasMore && <Button look="quiet" label={t('common:showMore')} onPress={sent.loadMore} />}
+            {sent.hasMore && (
+              <Button look="quiet" label={t('common:showMore')} onPress={sent.loadMore} />
+            )}
           </>
         )}
       </Loaded>

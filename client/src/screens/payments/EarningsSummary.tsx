@@ -34,8 +34,13 @@ export function EarningsSummary({ pending, months }: Earnings): ReactNode {
         />
       )}
       <Divider />
-      <AmountRow label={t('earnings.owed')} amount={money(sumAmounts(pending) - upcoming, currency)} />
-      {upcoming > 0 && <AmountRow label={t('earnings.expected')} amount={money(upcoming, currency)} />}
+      <AmountRow
+        label={t('earnings.owed')}
+        amount={money(sumAmounts(pending) - upcoming, currency)}
+      />
+      {upcoming > 0 && (
+        <AmountRow label={t('earnings.expected')} amount={money(upcoming, currency)} />
+      )}
     </Card>
   );
 }

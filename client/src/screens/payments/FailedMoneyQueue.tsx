@@ -1,6 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountRow, Button, Card, Divider, EmptyState, Field, Loaded, Notice, Pill, Skeleton, Text, toast } from '../../components';
+import {
+  AmountRow,
+  Button,
+  Card,
+  Divider,
+  EmptyState,
+  Field,
+  Loaded,
+  Notice,
+  Pill,
+  Skeleton,
+  Text,
+  toast,
+} from '../../components';
 import { useFormat } from '../../locales/format';
 import { useAction } from '../../services/core/actions';
 import { useFailedMoney, type FailedMoney } from '../../services/payments/failedMoney';
@@ -15,7 +28,9 @@ function RefundedPayment({ id }: { id: string }): ReactNode {
     <Loaded source={usePayment(id, { keepOffline: false })} skeleton={<Skeleton heights={[200]} />}>
       {(payment) => (
         <Card>
-          <Text variant="card">{t('queue.payment', { title: payment.title || t('formerUser') })}</Text>
+          <Text variant="card">
+            {t('queue.payment', { title: payment.title || t('formerUser') })}
+          </Text>
           <BillLines bill={payment} />
           <Field label={t('queue.reference')}>
             <Text selectable tone="muted">
@@ -28,7 +43,15 @@ function RefundedPayment({ id }: { id: string }): ReactNode {
   );
 }
 
-function FailedDetail({ item, subject, onRetry }: { item: FailedMoney; subject: string; onRetry(): void }): ReactNode {
+function FailedDetail({
+  item,
+  subject,
+  onRetry,
+}: {
+  item: FailedMoney;
+  subject: string;
+  onRetry(): void;
+}): ReactNode {
   const { t } = useTranslation('payments');
   const { money, dateTime, number } = useFormat();
   const amount = money(item.amountCents, item.currency);
@@ -41,7 +64,10 @@ function FailedDetail({ item, subject, onRetry }: { item: FailedMoney; subject: 
         </Text>
         <Text variant="card">{subject}</Text>
         <Divider />
-        <AmountRow label={t('queue.dueSince')} amount={dateTime(item.kind === 'payout' ? item.scheduledAt : item.createdAt)} />
+        <AmountRow
+          label={t('queue.dueSince')}
+          amount={dateTime(item.kind === 'payout' ? item.scheduledAt : item.createdAt)}
+        />
         <AmountRow label={t('queue.tries')} amount={number(item.failures)} />
         <Field label={t('queue.key')}>
           <Text selectable tone="muted">
@@ -60,13 +86,16 @@ export function FailedMoneyQueue(selection: SectionProps): ReactNode {
   const { t } = useTranslation('payments');
   const { money, date } = useFormat();
   const retry = useAction('payments', 'retrySending');
-  const subjectOf = (item: FailedMoney): string => (item.kind === 'refund' ? t(`causes.${item.cause}`) : item.title);
+  const subjectOf = (item: FailedMoney): string =>
+    item.kind === 'refund' ? t(`causes.${item.cause}`) : item.title;
   const send = ({ kind, id }: FailedMoney): void =>
     retry.mutate(
       { kind, id },
       {
         onSuccess: ({ state }) =>
-          state === 'sent' ? toast.done(t(`queue.sent.${kind}`)) : toast.news(t(state === 'failed' ? 'queue.failedAgain' : 'queue.waits')),
+          state === 'sent'
+            ? toast.done(t(`queue.sent.${kind}`))
+            : toast.news(t(state === 'failed' ? 'queue.failedAgain' : 'queue.waits')),
       },
     );
   const renderDetail = (id: string, item?: FailedMoney): ReactNode => {
@@ -74,14 +103,26 @@ export function FailedMoneyQueue(selection: SectionProps): ReactNode {
     return item ? (
       <FailedDetail item={item} subject={subjectOf(item)} onRetry={() => send(item)} />
     ) : (
-      <EmptyState icon="check" tone="good" title={t('queue.goneTitle')} body={t('queue.goneBody')} />
+      <EmptyState
+        icon="check"
+        tone="good"
+        title={t('queue.goneTitle')}
+        body={t('queue.goneBody')}
+      />
     );
   };
   return (
     <ListAndDetail
       {...selection}
       source={useFailedMoney()}
-      empty={<EmptyState icon="cash-check" tone="good" title={t('queue.emptyTitle')} body={t('queue.emptyBody')} />}
+      empty={
+        <EmptyState
+          icon="cash-check"
+          tone="good"
+          title={t('queue.emptyTitle')}
+          body={t('queue.emptyBody')}
+        />
+      }
       rowOf={(item) => ({
         title: t(`queue.failed.${item.kind}`),
         subtitle: `${subjectOf(item)} · ${date(item.createdAt)}`,

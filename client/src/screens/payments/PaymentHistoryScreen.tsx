@@ -2,7 +2,18 @@ import type { Payment } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, EmptyState, Icon, Loaded, LongList, Pill, Screen, Skeleton, Tappable, Text } from '../../components';
+import {
+  Card,
+  EmptyState,
+  Icon,
+  Loaded,
+  LongList,
+  Pill,
+  Screen,
+  Skeleton,
+  Tappable,
+  Text,
+} from '../../components';
 import { useFormat } from '../../locales/format';
 import { usePaymentHistory } from '../../services/payments/history';
 import { useAppNavigation } from '../navigation';
@@ -18,7 +29,10 @@ function PaymentRow({ payment }: { payment: Payment }): ReactNode {
     <Tappable onPress={() => navigation.navigate('Receipt', { paymentId: id })}>
       <Card className="flex-row">
         <View className="h-11 w-11 items-center justify-center rounded-full bg-tint">
-          <Icon name={purchase.kind === 'booking' ? 'microphone-variant' : 'ticket-confirmation'} tone="ink" />
+          <Icon
+            name={purchase.kind === 'booking' ? 'microphone-variant' : 'ticket-confirmation'}
+            tone="ink"
+          />
         </View>
         <View className="flex-1 gap-1">
           <View className="flex-row gap-3">
@@ -31,10 +45,18 @@ function PaymentRow({ payment }: { payment: Payment }): ReactNode {
           </View>
           <Text variant="caption">{`${itemLine(payment)} · ${paidOn}`}</Text>
           {refundedCents > 0 && (
-            <Pill tone="good" icon="cash-refund" label={t('history.refunded', { amount: money(refundedCents, currency) })} />
+            <Pill
+              tone="good"
+              icon="cash-refund"
+              label={t('history.refunded', { amount: money(refundedCents, currency) })}
+            />
           )}
           {refundDueCents > 0 && (
-            <Pill tone="warn" icon="timer-sand" label={t('history.refundDue', { amount: money(refundDueCents, currency) })} />
+            <Pill
+              tone="warn"
+              icon="timer-sand"
+              label={t('history.refundDue', { amount: money(refundDueCents, currency) })}
+            />
           )}
         </View>
       </Card>
@@ -51,14 +73,25 @@ export function PaymentHistoryScreen(): ReactNode {
       icon="receipt-text-outline"
       title={t('history.emptyTitle')}
       body={t('history.emptyBody')}
-      action={{ label: t('history.findAct'), onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }) }}
+      action={{
+        label: t('history.findAct'),
+        onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
+      }}
     />
   );
   return (
     <Screen title={t('history.title')} scrolls={false}>
-      <Loaded source={history} empty={empty} skeleton={<Skeleton className="px-4" heights={[76, 76, 76]} />}>
+      <Loaded
+        source={history}
+        empty={empty}
+        skeleton={<Skeleton className="px-4" heights={[76, 76, 76]} />}
+      >
         {(payments) => (
-          <LongList data={payments} onEndReached={history.loadMore} renderItem={({ item }) => <PaymentRow payment={item} />} />
+          <LongList
+            data={payments}
+            onEndReached={history.loadMore}
+            renderItem={({ item }) => <PaymentRow payment={item} />}
+          />
         )}
       </Loaded>
     </Screen>

@@ -7,7 +7,16 @@ import { useLinkPayoutAccount } from '../../services/payments/payoutAccount';
 export function LinkAccountButton({ look }: { look: 'main' | 'quiet' }): ReactNode {
   const { t } = useTranslation('payments');
   const link = useLinkPayoutAccount();
-  return <Button needsNetwork look={look} icon="bank" label={t('account.link')} isBusy={link.isPending} onPress={link.mutate} />;
+  return (
+    <Button
+      needsNetwork
+      look={look}
+      icon="bank"
+      label={t('account.link')}
+      isBusy={link.isPending}
+      onPress={link.mutate}
+    />
+  );
 }
 
 export function PayoutAccountRow({ account }: { account: PayoutAccount }): ReactNode {

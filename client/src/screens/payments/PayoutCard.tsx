@@ -16,7 +16,11 @@ export function PayoutCard({ source }: { source: PayoutSource }): ReactNode {
   const account = usePayoutAccount();
   return (
     <Card>
-      <AmountRow isTotal label={t('payout.title')} amount={payout ? money(payout.amountCents, payout.currency) : ''} />
+      <AmountRow
+        isTotal
+        label={t('payout.title')}
+        amount={payout ? money(payout.amountCents, payout.currency) : ''}
+      />
       {payout ? (
         <EarningStatus earning={earningOf(payout, account.standing)} />
       ) : (

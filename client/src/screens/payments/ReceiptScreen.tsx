@@ -2,7 +2,18 @@ import type { Payment, Refund } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AmountRow, Card, Divider, ListGroup, ListRow, Loaded, Pill, Screen, Skeleton, Text } from '../../components';
+import {
+  AmountRow,
+  Card,
+  Divider,
+  ListGroup,
+  ListRow,
+  Loaded,
+  Pill,
+  Screen,
+  Skeleton,
+  Text,
+} from '../../components';
 import { useFormat } from '../../locales/format';
 import { usePayment, useRefundsOf } from '../../services/payments/history';
 import { useAppNavigation, type ScreenProps } from '../navigation';
@@ -75,13 +86,19 @@ function Receipt({ payment }: { payment: Payment }): ReactNode {
             {payment.title || t('formerUser')}
           </Text>
           <Text variant="caption">
-            {date(payment.paidAt ?? payment.createdAt, undefined, { dateStyle: 'long', timeStyle: 'short' })}
+            {date(payment.paidAt ?? payment.createdAt, undefined, {
+              dateStyle: 'long',
+              timeStyle: 'short',
+            })}
           </Text>
         </View>
         <Divider />
         <BillLines bill={payment} />
         {refundedCents > 0 && (
-          <AmountRow label={t('receipt.afterRefunds')} amount={money(amountCents - refundedCents, currency)} />
+          <AmountRow
+            label={t('receipt.afterRefunds')}
+            amount={money(amountCents - refundedCents, currency)}
+          />
         )}
       </Card>
       {refundedCents + payment.refundDueCents > 0 && <Refunds paymentId={payment.id} />}
@@ -89,9 +106,15 @@ function Receipt({ payment }: { payment: Payment }): ReactNode {
         <ListRow
           icon={isBooking ? 'microphone-variant' : 'ticket-confirmation'}
           title={t(`open.${purchase.kind}`)}
-          onPress={() => (isBooking ? navigate('BookingDetail', booking) : navigate('Order', order))}
+          onPress={() =>
+            isBooking ? navigate('BookingDetail', booking) : navigate('Order', order)
+          }
         />
-        <ListRow icon="face-agent" title={t('receipt.help')} onPress={() => navigate('Support', isBooking ? booking : order)} />
+        <ListRow
+          icon="face-agent"
+          title={t('receipt.help')}
+          onPress={() => navigate('Support', isBooking ? booking : order)}
+        />
       </ListGroup>
     </>
   );
@@ -101,7 +124,10 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
   const { t } = useTranslation('payments');
   return (
     <Screen title={t('receipt.title')}>
-      <Loaded source={usePayment(route.params.paymentId)} skeleton={<Skeleton heights={[300, 104]} />}>
+      <Loaded
+        source={usePayment(route.params.paymentId)}
+        skeleton={<Skeleton heights={[300, 104]} />}
+      >
         {(payment) => <Receipt payment={payment} />}
       </Loaded>
     </Screen>

@@ -30,7 +30,10 @@ function useOwnPayouts(): Query<Payout> {
   return query(useCollections()('payouts'), where('payeeId', '==', useAccount().id));
 }
 
-export function useEarnings(standing: PayeeStanding, timeZone: string): Omit<Live<Earnings>, 'updatedAt'> {
+export function useEarnings(
+  standing: PayeeStanding,
+  timeZone: string,
+): Omit<Live<Earnings>, 'updatedAt'> {
   const { id } = useAccount();
   const own = useOwnPayouts();
   const today = dayIn(useNow(), timeZone);
@@ -43,7 +46,11 @@ export function useEarnings(standing: PayeeStanding, timeZone: string): Omit<Liv
     where('state', 'in', ['paid', 'disputed']),
     limit(MOST),
   );
-  const unsent = query(own, where('state', 'in', ['scheduled', 'held', 'sending', 'failed']), limit(MOST));
+  const unsent = query(
+    own,
+    where('state', 'in', ['scheduled', 'held', 'sending', 'failed']),
+    limit(MOST),
+  );
   const recent = query(own, where('sentAt', '>=', since), orderBy('sentAt', 'desc'), limit(MOST));
   return combineLive(
     {
@@ -65,6 +72,11 @@ export function useSentPayouts(): LivePages<Payout> {
 
 /** A query, since the rules can't tell whose a payout is before it exists. */
 export function usePayoutFor({ kind, id }: PayoutSource): Payout | undefined {
-  const matching = query(useOwnPayouts(), where('source.kind', '==', kind), where('source.id', '==', id), limit(1));
+  const matching = query(
+    useOwnPayouts(),
+    where('source.kind', '==', kind),
+    where('source.id', '==', id),
+    limit(1),
+  );
   return useLiveList(['payout', kind, id], matching).data?.[0];
 }

@@ -13,8 +13,18 @@ const UNSAVED = { keepOffline: false };
 export function useFailedMoney(): Omit<LivePages<FailedMoney>, 'updatedAt'> {
   const collection = useCollections();
   const failed = [where('state', '==', 'failed'), orderBy('createdAt')];
-  const refunds = useLivePages(['failed', 'refunds'], query(collection('refunds'), ...failed), PAGE, UNSAVED);
-  const payouts = useLivePages(['failed', 'payouts'], query(collection('payouts'), ...failed), PAGE, UNSAVED);
+  const refunds = useLivePages(
+    ['failed', 'refunds'],
+    query(collection('refunds'), ...failed),
+    PAGE,
+    UNSAVED,
+  );
+  const payouts = useLivePages(
+    ['failed', 'payouts'],
+    query(collection('payouts'), ...failed),
+    PAGE,
+    UNSAVED,
+  );
   return {
     ...combineLive({ refunds, payouts }, (found): FailedMoney[] =>
       [

@@ -9,7 +9,12 @@ export function usePaymentHistory(): LivePages<Payment> {
   const { id } = useAccount();
   return useLivePages(
     ['payments'],
-    query(useCollections()('payments'), where('payerId', '==', id), where('state', '==', 'paid'), orderBy('paidAt', 'desc')),
+    query(
+      useCollections()('payments'),
+      where('payerId', '==', id),
+      where('state', '==', 'paid'),
+      orderBy('paidAt', 'desc'),
+    ),
   );
 }
 
@@ -21,6 +26,12 @@ export function useRefundsOf(paymentId: string): Live<Refund[]> {
   const { id } = useAccount();
   return useLiveList(
     ['refunds', paymentId],
-    query(useCollections()('refunds'), where('payerId', '==', id), where('paymentId', '==', paymentId), orderBy('createdAt'), limit(20)),
+    query(
+      useCollections()('refunds'),
+      where('payerId', '==', id),
+      where('paymentId', '==', paymentId),
+      orderBy('createdAt'),
+      limit(20),
+    ),
   );
 }
