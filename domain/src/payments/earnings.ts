@@ -1,6 +1,7 @@
 import type { Booking } from '../bookings/records';
+import { disputesCloseAt } from '../bookings/transitions';
 import { firstOfMonth } from '../calendar/months';
-import { after, dayIn, HOUR, type Day } from '../core';
+import { dayIn, type Day } from '../core';
 import { payoutIdOf, payoutStatus, type PayeeStanding, type PayoutStatus } from './payouts';
 import type { Payout } from './records';
 
@@ -41,7 +42,7 @@ function expectedFrom(booking: Booking): Earning {
     commissionCents: booking.subtotalCents - booking.payoutCents,
     currency: booking.currency,
     status: booking.state === 'disputed' ? 'held' : 'upcoming',
-    payoutAt: after(booking.endAt, 48 * HOUR),
+    payoutAt: disputesCloseAt(booking),
   };
 }
 

@@ -28,7 +28,7 @@ export function CalendarScreen(): ReactNode {
       }
     >
       <View className="px-4 pb-2 pt-1">
-        <Segments
+        <Segments<typeof view>
           value={view}
           onChange={setView}
           options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}

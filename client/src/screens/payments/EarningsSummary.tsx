@@ -30,6 +30,7 @@ export function EarningsSummary({ pending, months }: Earnings): ReactNode {
             key: month,
             label: day(month, { month: 'short' }),
             value: amountCents,
+            text: `${day(month, { month: 'long', year: 'numeric' })} · ${money(amountCents, currency)}`,
           }))}
         />
       )}

@@ -41,7 +41,6 @@ export function useEarnings(
   const since = spanOfDay(months[0] ?? today, timeZone).startAt;
   const gigs = query(
     useCollections()('bookings'),
-    where('partyIds', 'array-contains', id),
     where('entertainerId', '==', id),
     where('state', 'in', ['paid', 'disputed']),
     limit(MOST),
