@@ -1,3 +1,4 @@
 export * from './actions';
 export * from './records';
 export * from './catalogue';
+export * from './wording';

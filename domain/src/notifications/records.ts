@@ -8,7 +8,20 @@ export interface AppNotification {
   /** The screen it opens, as a link's path: `/bookings/abc`. */
   path: string;
   readAt: Date | null;
+  /** Set by the trigger that pushes it. */
+  pushedAt?: Date;
   createdAt: Date;
+}
+
+/** Its id is a hash of the token. Nobody but the server reads it. */
+export interface PushDevice {
+  id: string;
+  userId: string;
+  token: string;
+  timeZone: string;
+  /** Known only to the device, which ends the registration with it. */
+  registrationId: string;
+  registeredAt: Date;
 }
 
 export const NOTICE_TOPICS = [
@@ -32,4 +45,5 @@ export type Notices = Record<string, NoticeWording>;
 
 export interface NotificationsCollections {
   notifications: AppNotification;
+  pushDevices: PushDevice;
 }
