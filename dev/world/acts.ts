@@ -1,5 +1,5 @@
 import {
-  currencyDigits,
+  centsPerUnit,
   type City,
   type EntertainerProfile,
   type Service,
@@ -59,7 +59,7 @@ export async function addAct(
     starCounts: [0, 0, 0, 0, 0],
     gigsPlayed: 0,
     usualReplyMinutes: null,
-    centsPerUnit: 10 ** currencyDigits(world.settings.currency),
+    centsPerUnit: centsPerUnit(world.settings.currency),
     queuedName: details.published === false ? null : stageName,
     editedAt: world.now(),
     createdAt: world.now(),

@@ -23,7 +23,7 @@ function AuditDetail({ entry }: { entry: AuditEntry }): ReactNode {
     <Card>
       <Text variant="section">{deedText(entry)}</Text>
       <Field label={t('log.who')}>
-        <Text>{entry.adminName}</Text>
+        <Text>{entry.adminName || t('log.formerAdmin')}</Text>
       </Field>
       <Field label={t('log.when')}>
         <Text>{when}</Text>

@@ -3,6 +3,8 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '../../core/context';
 import { find, list } from '../../core/read';
 import { galleryOf, servicesOf, weeklyHoursOf } from './queries';
+import { queueNewName } from './queueNewName';
+import { standingOf } from './standingOf';
 
 /** Rebuilds all that is derived from an act's own records, so a late or repeated run is harmless. */
 export function refreshAct(context: Context, id: string): Promise<void> {
@@ -27,12 +29,11 @@ export function refreshAct(context: Context, id: string): Promise<void> {
       list(comingBlocks, transaction),
     ]);
 
-    const isVerified = user?.verification === 'verified';
     const nextProfile = {
       ...profile,
       ...coverOf(gallery),
-      listed: isVerified && profile.published && user.roles.includes('entertainer'),
-      verifiedAt: isVerified ? user.verifiedAt : null,
+      ...standingOf(user, profile.published),
+      queuedName: queueNewName(context, transaction, profile),
       startingRate: startingRateOf(services),
     };
     const nextSchedule = {
