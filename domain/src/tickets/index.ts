@@ -1,3 +1,5 @@
 export * from './actions';
 export * from './codes';
+export * from './holding';
 export * from './records';
+export * from './selling';

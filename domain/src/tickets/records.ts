@@ -76,7 +76,14 @@ export interface Ticket {
   orderedAt: Date;
 }
 
+/** Names a buyer's last order for one event, which is the only one that can still hold seats. */
+export interface LatestOrder {
+  id: string;
+  orderId: string;
+}
+
 export interface TicketsCollections {
+  latestOrders: LatestOrder;
   orders: Order;
   tickets: Ticket;
 }
