@@ -4,7 +4,6 @@ import type { Context } from '../../core/context';
 import { notify } from '../../core/notify';
 import { recordSales } from '../sales/figures';
 import { newHolder } from './newHolder';
-import { saleOf } from './saleOf';
 
 /** Only writes. The orders' seats must already be in their tiers' `sold`. */
 export function issueTickets(
@@ -46,6 +45,11 @@ export function issueTickets(
   recordSales(
     context,
     transaction,
-    orders.map((order) => saleOf(order, order.qty)),
+    orders.map((order) => ({
+      ...order,
+      orderId: order.id,
+      cents: order.totalCents,
+      timeZone: event.timeZone,
+    })),
   );
 }

@@ -4,7 +4,6 @@ import type { Context } from '../../core/context';
 import { queueRefund } from '../payments/refunds';
 import { recordRefunds } from '../sales/figures';
 import { findAll } from './readAll';
-import { saleOf } from './saleOf';
 
 export type VoidCause = Extract<RefundCause, 'eventCancelled' | 'eventChanged' | 'ticketRefunded'>;
 
@@ -43,7 +42,13 @@ export function voidTickets(
   recordRefunds(
     context,
     transaction,
-    shares.map(({ order, voided }) => saleOf(order, voided.length)),
+    shares.map(({ order, voided }) => ({
+      ...order,
+      orderId: order.id,
+      qty: voided.length,
+      cents: voided.length * order.priceCents,
+      checkIns: voided.flatMap(({ checkedInAt }) => checkedInAt ?? []),
+    })),
   );
   return shares.flatMap(({ order, voided }) => {
     const refundedQty = order.refundedQty + voided.length;
