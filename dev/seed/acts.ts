@@ -1,4 +1,5 @@
-import { after, DAY, type Point, type WeeklyWindow } from '@footlight/domain';
+import { after, blurPosition, DAY, type Point, type WeeklyWindow } from '@footlight/domain';
+import { indexAct } from '../../server/src/features/discover/indexAct';
 import { addAct } from '../world/acts';
 import type { World } from '../world/world';
 import { drawGallery } from './actMedia';
@@ -25,14 +26,13 @@ function weeklyHours(turn: number): WeeklyWindow[] {
   }));
 }
 
-/** Scattered within 15 km of the centre, on the grid that public positions are rounded to. */
+/** Scattered within 15 km of the centre. */
 function homeOf({ city }: SeededAct, turn: number): Point {
   const reach = 0.025 + ((turn * 5) % 11) * 0.009;
-  const onGrid = (degrees: number): number => Math.round(degrees * 50) / 50;
-  return {
-    lat: onGrid(city.lat + reach * Math.cos(turn * 2.4)),
-    lng: onGrid(city.lng + reach * Math.sin(turn * 2.4)),
-  };
+  return blurPosition({
+    lat: city.lat + reach * Math.cos(turn * 2.4),
+    lng: city.lng + reach * Math.sin(turn * 2.4),
+  });
 }
 
 async function seedAct(world: World, act: SeededAct, turn: number): Promise<void> {
@@ -70,6 +70,7 @@ async function seedAct(world: World, act: SeededAct, turn: number): Promise<void
     });
   });
   await batch.commit();
+  await indexAct(world, id);
 }
 
 export async function seedActs(world: World): Promise<void> {

@@ -13,37 +13,37 @@ interface Staging {
 const STAGINGS: Record<ActCategory, Staging> = {
   dj: {
     backdrops: ['beams', 'levels', 'rings'],
-    faces: ['smile', 'calm', 'cheeky'],
+    faces: ['smile', 'calm', 'cute'],
     props: [props.speakers, props.decks],
   },
   mc: {
     backdrops: ['confetti', 'rays', 'curtain'],
-    faces: ['smileBig', 'explaining'],
+    faces: ['smile', 'explaining'],
     props: [props.microphone],
   },
   band: {
     backdrops: ['bulbs', 'beams', 'rays'],
-    faces: ['smileBig', 'smile'],
+    faces: ['calm', 'smile'],
     props: [props.guitar, props.drums],
   },
   singer: {
     backdrops: ['curtain', 'bulbs', 'rings'],
-    faces: ['eyesClosed', 'calm', 'explaining'],
+    faces: ['calm', 'explaining'],
     props: [props.notes, props.ribbonMicrophone],
   },
   dancer: {
     backdrops: ['rays', 'rings', 'beams'],
-    faces: ['cute', 'smileBig'],
+    faces: ['cute', 'smile'],
     props: [props.mirrorBall, props.sparkles],
   },
   comedian: {
     backdrops: ['bricks', 'bricks', 'curtain'],
-    faces: ['smileLOL', 'cheeky', 'smileTeethGap'],
+    faces: ['smileLOL', 'smile', 'explaining'],
     props: [props.laughter, props.microphone],
   },
   other: {
     backdrops: ['curtain', 'rays', 'confetti'],
-    faces: ['cheeky', 'smile'],
+    faces: ['calm', 'smile'],
     props: [props.sparkles, props.topHat],
   },
 };

@@ -8,7 +8,7 @@ export const AUSTIN_ACTS = actsOf(AUSTIN, [
     LOGINS.entertainer.name,
     ['dj'],
     100,
-    { head: 'bantuKnots', skin: 3, eyewear: 'sunglasses' },
+    { head: 'buns', skin: 3, eyewear: 'sunglasses' },
     'House, disco and cumbia edits, mixed live and never from a playlist. Eight years of Red River residencies taught me to read a room in two songs. Send me five tracks you love and three you never want to hear, and I will build the night around them.',
   ],
   [
@@ -96,7 +96,7 @@ export const AUSTIN_ACTS = actsOf(AUSTIN, [
     'Amara Sol',
     ['singer'],
     160,
-    { head: 'longAfro', skin: 4 },
+    { head: 'bantuKnots', skin: 4 },
     'Raised in a gospel choir, now singing neo-soul with a loop pedal and a keyboard. Quiet enough for dinner, big enough for the last song.',
   ],
   [

@@ -15,7 +15,7 @@ export const NEW_YORK_ACTS = actsOf(NEW_YORK, [
     'Mika Neon',
     ['dj'],
     140,
-    { head: 'buns', skin: 0, eyewear: 'sunglasses2' },
+    { head: 'mediumBangs2', skin: 0, eyewear: 'sunglasses2' },
     'City pop, K-pop and glossy dance music for launches and late birthdays. Matching visuals if you have a wall to spare.',
   ],
   [

@@ -1,3 +1,6 @@
+import { DiscoverScreen } from '../../screens/discover/DiscoverScreen';
+import { ActProfileScreen } from '../../screens/discover/profile/ActProfileScreen';
+import { SavedActsScreen } from '../../screens/discover/SavedActsScreen';
 import type { Routes } from '../Routes';
 
 export type DiscoverParams = {
@@ -6,4 +9,8 @@ export type DiscoverParams = {
   SavedActs: undefined;
 };
 
-export const discoverRoutes: Routes<DiscoverParams> = {};
+export const discoverRoutes: Routes<DiscoverParams> = {
+  Discover: { path: '', screen: DiscoverScreen },
+  ActProfile: { path: 'acts/:actId', screen: ActProfileScreen },
+  SavedActs: { path: 'saved', screen: SavedActsScreen },
+};

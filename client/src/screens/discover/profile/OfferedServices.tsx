@@ -1,0 +1,52 @@
+import { maskContacts, type Service } from '@footlight/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListGroup, ListRow, Loaded, Notice, Skeleton, Text } from '../../../components';
+import type { Live } from '../../../services/core/live';
+import { useActWords } from '../cards/useActWords';
+
+interface Props {
+  services: Live<Service[]>;
+  /** The act's, for telling a phone number. */
+  country: string;
+  onChoose(serviceId: string): void;
+}
+
+export function OfferedServices({ services, country, onChoose }: Props): ReactNode {
+  const { t } = useTranslation('discover');
+  const words = useActWords();
+  const termsOf = ({ description, minHours }: Service): string =>
+    [maskContacts(description, country), minHours && t('services.minimum', { count: minHours })]
+      .filter(Boolean)
+      .join(' · ');
+  return (
+    <>
+      <Text variant="section">{t('services.title')}</Text>
+      <Loaded
+        source={services}
+        skeleton={<Skeleton heights={[130]} />}
+        empty={<Notice icon="tag-outline" text={t('services.empty')} />}
+      >
+        {(offered) => (
+          <ListGroup>
+            {[...offered]
+              .sort((a, b) => a.rateCents - b.rateCents)
+              .map((service) => (
+                <ListRow
+                  key={service.id}
+                  title={maskContacts(service.title, country)}
+                  subtitle={termsOf(service)}
+                  trailing={
+                    <Text variant="strong" tabular>
+                      {words.rate(service)}
+                    </Text>
+                  }
+                  onPress={() => onChoose(service.id)}
+                />
+              ))}
+          </ListGroup>
+        )}
+      </Loaded>
+    </>
+  );
+}
