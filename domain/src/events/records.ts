@@ -30,7 +30,7 @@ export interface LiveEvent extends Span, Point {
   venueName: string;
   address: string;
   city: City;
-  category: string;
+  category: EventCategory;
   lineupIds: string[];
   lineup: LineupAct[];
   status: EventStatus;

@@ -1,3 +1,32 @@
-import type { Feature } from '../../core/feature';
+import { onWrite, type Feature } from '../../core/feature';
+import { answerInvitation } from './answerInvitation';
+import { cancelEvent } from './cancelEvent';
+import { duplicateEvent } from './duplicateEvent';
+import { endEvents } from './endEvents';
+import { inviteAct } from './inviteAct';
+import { followBooking } from './lineup';
+import { previewCancellation } from './previewCancellation';
+import { publishEvent } from './publishEvent';
+import { removeEvent } from './removeEvent';
+import { removeTier } from './removeTier';
+import { saveEvent } from './saveEvent';
+import { saveTier } from './saveTier';
+import { withdrawInvitation } from './withdrawInvitation';
 
-export const events: Feature<'events'> = { handlers: {} };
+export const events: Feature<'events'> = {
+  handlers: {
+    save: saveEvent,
+    saveTier,
+    removeTier,
+    publish: publishEvent,
+    duplicate: duplicateEvent,
+    previewCancellation,
+    cancel: cancelEvent,
+    remove: removeEvent,
+    invite: inviteAct,
+    withdrawInvitation,
+    answerInvitation,
+  },
+  jobs: { endEvents },
+  triggers: { lineupFollowsBooking: onWrite('bookings', followBooking) },
+};

@@ -1,0 +1,32 @@
+import { EVENT_LIMITS, type Booking, type BookingState, type LiveEvent } from '@footlight/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { Context } from '../../core/context';
+import { list } from '../../core/read';
+
+export function bookingsFor(
+  context: Context,
+  event: LiveEvent,
+  states: BookingState[],
+  transaction?: Transaction,
+): Promise<Booking[]> {
+  const bookings = context
+    .collection('bookings')
+    .where('eventId', '==', event.id)
+    .where('customerId', '==', event.promoterId)
+    .where('state', 'in', states);
+  return list(bookings.limit(EVENT_LIMITS.bookings), transaction);
+}
+
+/** What other people have at stake in an event, and so what keeps it from being deleted. */
+export async function commitmentsOf(
+  context: Context,
+  event: LiveEvent,
+  transaction?: Transaction,
+): Promise<{ hasOrders: boolean; openBookings: number }> {
+  const has = async (name: 'orders' | 'tickets'): Promise<boolean> => {
+    const first = context.collection(name).where('eventId', '==', event.id).limit(1);
+    return (await list(first, transaction)).length > 0;
+  };
+  const open = await bookingsFor(context, event, ['requested', 'accepted', 'paid'], transaction);
+  return { hasOrders: (await has('orders')) || (await has('tickets')), openBookings: open.length };
+}

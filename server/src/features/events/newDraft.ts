@@ -1,0 +1,32 @@
+import type { LiveEvent, User } from '@footlight/domain';
+import type { Context } from '../../core/context';
+
+type Derived =
+  | 'id'
+  | 'promoterId'
+  | 'promoterName'
+  | 'lineupIds'
+  | 'lineup'
+  | 'status'
+  | 'salesStopped'
+  | 'changedAt'
+  | 'currency'
+  | 'publishedAt'
+  | 'createdAt';
+
+/** What every event starts with, whether typed in or copied. */
+export function newDraft(context: Context, id: string, promoter: User): Pick<LiveEvent, Derived> {
+  return {
+    id,
+    promoterId: promoter.id,
+    promoterName: promoter.displayName,
+    lineupIds: [],
+    lineup: [],
+    status: 'draft',
+    salesStopped: false,
+    changedAt: null,
+    currency: context.settings.currency,
+    publishedAt: null,
+    createdAt: context.now(),
+  };
+}
