@@ -1,3 +1,0 @@
-import type { MapPlatform } from '../types/map';
-
-export const map: MapPlatform = {};
