@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pill, type IconName, type Tone } from '../../components';
 import { useNow } from '../../provider/now';
 
-const LOOKS: Record<EventPhase, { tone: Tone; icon: IconName }> = {
+export const PHASE_LOOKS: Record<EventPhase, { tone: Tone; icon: IconName }> = {
   draft: { tone: 'muted', icon: 'pencil' },
   onSale: { tone: 'good', icon: 'ticket-confirmation' },
   paused: { tone: 'warn', icon: 'pause-circle' },
@@ -16,5 +16,5 @@ const LOOKS: Record<EventPhase, { tone: Tone; icon: IconName }> = {
 export function EventStatusPill({ event }: { event: EventTiming }): ReactNode {
   const { t } = useTranslation('events');
   const phase = eventPhase(event, useNow());
-  return <Pill label={t(`phase.${phase}`)} {...LOOKS[phase]} />;
+  return <Pill label={t(`phase.${phase}`)} {...PHASE_LOOKS[phase]} />;
 }

@@ -1,0 +1,37 @@
+import type { LiveEvent } from '@footlight/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Icon, ListGroup, ListRow, Text } from '../../../components';
+
+export function EventAbout({ event }: { event: LiveEvent }): ReactNode {
+  const { t } = useTranslation('events');
+  const isVerified = event.status === 'published' && !event.salesStopped;
+  return (
+    <>
+      <Text variant="section">{t('detail.about')}</Text>
+      {event.description !== '' && (
+        <Card>
+          <Text selectable>{event.description}</Text>
+        </Card>
+      )}
+      <ListGroup>
+        <ListRow
+          icon="map-marker-outline"
+          title={event.venueName || t('overview.noVenue')}
+          subtitle={[event.address, event.city.name].filter(Boolean).join(', ')}
+        />
+        <ListRow
+          icon="bullhorn-variant-outline"
+          title={event.promoterName}
+          subtitle={t(isVerified ? 'detail.checkedPromoter' : 'detail.promoter')}
+          trailing={isVerified && <Icon name="check-decagram" tone="trust" />}
+        />
+        <ListRow
+          icon="shield-check-outline"
+          title={t('detail.promise')}
+          subtitle={t('detail.promiseTerms')}
+        />
+      </ListGroup>
+    </>
+  );
+}
