@@ -47,9 +47,15 @@ export const eventDetailsSchema = pointSchema.extend({
   address: z.string().trim().max(EVENT_LIMITS.address),
 });
 
-export type EventDetailsInput = z.input<typeof eventDetailsSchema>;
+export type EventDetails = z.output<typeof eventDetailsSchema>;
 export type EventTimeProblem = 'endBeforeStart' | 'tooLong' | 'startInPast' | 'endInPast';
 type WhenAndWhere = Pick<LiveEvent, 'startAt' | 'endAt' | 'venueName' | 'address' | 'lat' | 'lng'>;
+
+export function detailsOfEvent(event: LiveEvent): EventDetails {
+  const { title, description, category, posterKey, startAt, endAt, venueName, address, lat, lng } = event;
+  const cityId = event.city.id;
+  return { title, description, category, posterKey, startAt, endAt, venueName, address, lat, lng, cityId };
+}
 
 /** `savedStartAt` may have passed, so that a running event can still be edited. */
 export function eventTimeProblem(

@@ -58,7 +58,7 @@ function PinMap({ centre, radiusKm, pins, selectedIds, onSelect }: PinMapProps):
   );
 }
 
-function PinPicker({ radiusKm, value, onChange }: PinPickerProps): ReactNode {
+function PinPicker({ firstFocus, radiusKm, value, onChange }: PinPickerProps): ReactNode {
   const { t } = useTranslation('events');
   const { scheme, colors } = useTheme();
   const { width } = useWindowDimensions();
@@ -68,7 +68,7 @@ function PinPicker({ radiusKm, value, onChange }: PinPickerProps): ReactNode {
     <MapView
       style={{ flex: 1 }}
       userInterfaceStyle={scheme}
-      initialRegion={regionAt(value, zoomToFit(value, radiusKm, width), width)}
+      initialRegion={regionAt(firstFocus, zoomToFit(firstFocus, radiusKm, width), width)}
       toolbarEnabled={false}
       onPress={move}
       onPoiClick={move}

@@ -30,6 +30,7 @@ export interface PinMapProps extends MapArea {
 }
 
 export interface PinPickerProps extends MapArea {
+  firstFocus: Point;
   value: Point;
   onChange(point: Point): void;
 }

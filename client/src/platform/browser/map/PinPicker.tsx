@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/text/Icon';
@@ -8,11 +8,9 @@ import { useViewport } from './useViewport';
 
 const PIN = 44;
 
-export function PinPicker({ value, onChange, radiusKm, ...area }: PinPickerProps): ReactNode {
+export function PinPicker({ firstFocus, value, onChange, radiusKm, ...area }: PinPickerProps): ReactNode {
   const { t } = useTranslation('events');
-  // The ground stays still while the pin is moved over it.
-  const [firstValue] = useState(value);
-  const viewport = useViewport(firstValue, radiusKm);
+  const viewport = useViewport(firstFocus, radiusKm);
   const [x, y] = viewport.pixelOf(value);
   return (
     <DrawnMap {...area} isInPage viewport={viewport} onTap={onChange}>

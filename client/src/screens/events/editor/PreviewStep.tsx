@@ -1,0 +1,58 @@
+import type { LiveEvent } from '@footlight/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ListGroup, ListRow, Picture, toast } from '../../../components';
+import { useAction } from '../../../services/core/actions';
+import { useAppNavigation } from '../../navigation';
+import { EventAbout } from '../detail/EventAbout';
+import { EventHeading } from '../detail/EventHeading';
+import { EditorPage } from './EditorPage';
+import { TierRows } from './TierRows';
+import { useVerificationGate } from './useVerificationGate';
+
+export function PreviewStep({ event }: { event: LiveEvent }): ReactNode {
+  const { t } = useTranslation('events');
+  const navigation = useAppNavigation();
+  const onceVerified = useVerificationGate();
+  const publish = useAction('events', 'publish');
+  const eventId = event.id;
+  const gaps = (
+    [
+      { step: 'venue', reason: 'needsVenue', isOpen: !event.venueName || !event.address },
+      { step: 'tickets', reason: 'needsTier', isOpen: event.fromPriceCents === null },
+    ] as const
+  ).filter(({ isOpen }) => isOpen);
+  const onSuccess = (): void => {
+    toast.done(t('editor.published'));
+    navigation.popTo('EventOverview', { eventId });
+  };
+  const finish = (
+    <Button
+      needsNetwork
+      label={t('editor.publish')}
+      isBusy={publish.isPending}
+      onPress={() => onceVerified(() => publish.mutate({ eventId }, { onSuccess }))}
+    />
+  );
+  return (
+    <EditorPage step="preview" event={event} finish={finish}>
+      {gaps.length > 0 && (
+        <ListGroup>
+          {gaps.map(({ step, reason }) => (
+            <ListRow
+              key={step}
+              icon="alert"
+              tone="warn"
+              title={t(`errors.${reason}`)}
+              onPress={() => navigation.setParams({ step })}
+            />
+          ))}
+        </ListGroup>
+      )}
+      <Picture mediaKey={event.posterKey} className="aspect-[5/3] rounded-card" />
+      <EventHeading event={event} />
+      <TierRows event={event} title={t('steps.tickets')} empty={<></>} />
+      <EventAbout event={event} />
+    </EditorPage>
+  );
+}
