@@ -1,5 +1,6 @@
 import type { LiveEvent, User } from '@footlight/domain';
 import type { Context } from '../../core/context';
+import { fixedId } from '../../core/ids';
 
 type Derived =
   | 'id'
@@ -13,6 +14,10 @@ type Derived =
   | 'currency'
   | 'publishedAt'
   | 'createdAt';
+
+export function eventIdFor(promoterId: string, requestKey: string): string {
+  return fixedId('event', promoterId, requestKey);
+}
 
 /** What every event starts with, whether typed in or copied. */
 export function newDraft(context: Context, id: string, promoter: User): Pick<LiveEvent, Derived> {

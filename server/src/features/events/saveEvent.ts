@@ -11,13 +11,12 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Call, Handler } from '../../core/feature';
 import { requireOwnFile, requireRole } from '../../core/guards';
-import { fixedId } from '../../core/ids';
 import { find } from '../../core/read';
 import { requireCity } from '../places/cities';
 import { announceEventChange } from '../tickets/announceEventChange';
 import { updateInvitations } from './invitations';
 import { readLineupSources, lineupFrom } from './lineup';
-import { newDraft } from './newDraft';
+import { eventIdFor, newDraft } from './newDraft';
 import { loadEditableEvent, tiersOf } from './ownEvent';
 
 async function revise(
@@ -49,7 +48,7 @@ async function revise(
 
 export const saveEvent: Handler<'events', 'save'> = async (call, input) => {
   const promoter = await requireRole(call, 'promoter');
-  const eventId = input.eventId ?? fixedId('event', call.uid, input.requestKey);
+  const eventId = input.eventId ?? eventIdFor(call.uid, input.requestKey);
   const ref = call.collection('events').doc(eventId);
   const { cityId, ...details } = input.details;
   if (details.posterKey) await requireOwnFile(call, details.posterKey, 'public');

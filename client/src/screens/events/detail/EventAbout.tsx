@@ -22,7 +22,7 @@ export function EventAbout({ event }: { event: LiveEvent }): ReactNode {
         />
         <ListRow
           icon="bullhorn-variant-outline"
-          title={event.promoterName}
+          title={event.promoterName || t('detail.formerUser')}
           subtitle={t(isVerified ? 'detail.checkedPromoter' : 'detail.promoter')}
           trailing={isVerified && <Icon name="check-decagram" tone="trust" />}
         />
