@@ -43,12 +43,20 @@ function spanOf({ when, promoter }: PlannedEvent, now: Date): Span {
   return { startAt, endAt: after(startAt, when.hours * HOUR) };
 }
 
-async function fillLineup(world: World, eventId: string, plan: PlannedEvent, night: Span): Promise<void> {
+async function fillLineup(
+  world: World,
+  eventId: string,
+  plan: PlannedEvent,
+  night: Span,
+): Promise<void> {
   const { promoter, booked = [], invited = [] } = plan;
   const confirmed = [...(plan.confirmed ?? [])];
   for (const [turn, id] of booked.entries()) {
     const share = (plan.when.hours * HOUR) / booked.length;
-    const set = { startAt: after(night.startAt, turn * share), endAt: after(night.startAt, (turn + 1) * share) };
+    const set = {
+      startAt: after(night.startAt, turn * share),
+      endAt: after(night.startAt, (turn + 1) * share),
+    };
     const schedule = await load(world.collection('schedules').doc(id));
     // On some dates a private booking has taken the slot.
     if (slotProblem(schedule, set)) {
@@ -56,7 +64,15 @@ async function fillLineup(world: World, eventId: string, plan: PlannedEvent, nig
       continue;
     }
     const act = { id, serviceId: `${id}_0` };
-    await addBooking(world, { ...set, act, eventId, customerId: promoter.id, street: plan.venue[1], eventType: 'clubNight', state: 'paid' });
+    await addBooking(world, {
+      ...set,
+      act,
+      eventId,
+      customerId: promoter.id,
+      street: plan.venue[1],
+      eventType: 'clubNight',
+      state: 'paid',
+    });
     await refreshLineup(world, eventId);
   }
   for (const actId of [...confirmed, ...invited]) {
@@ -67,7 +83,12 @@ async function fillLineup(world: World, eventId: string, plan: PlannedEvent, nig
   }
 }
 
-async function seedEvent(today: World, name: string, plan: PlannedEvent, posterKey: string): Promise<void> {
+async function seedEvent(
+  today: World,
+  name: string,
+  plan: PlannedEvent,
+  posterKey: string,
+): Promise<void> {
   const { promoter, title, category, description } = plan;
   const [venueName, address, lat, lng] = plan.venue;
   const span = spanOf(plan, today.now());
@@ -95,9 +116,13 @@ async function seedEvent(today: World, name: string, plan: PlannedEvent, posterK
 export async function seedEvents(world: World): Promise<void> {
   const lastYear = world.at(after(world.now(), -200 * DAY));
   await Promise.all(
-    OTHER_PROMOTERS.map(({ id, name, city }) => addVerified(lastYear, 'promoter', { id, displayName: name, city })),
+    OTHER_PROMOTERS.map(({ id, name, city }) =>
+      addVerified(lastYear, 'promoter', { id, displayName: name, city }),
+    ),
   );
   await Promise.all(
-    PLANS.map(async ([name, plan]) => seedEvent(world, name, plan, await drawPoster(world, plan.promoter.id, plan))),
+    PLANS.map(async ([name, plan]) =>
+      seedEvent(world, name, plan, await drawPoster(world, plan.promoter.id, plan)),
+    ),
   );
 }

@@ -17,4 +17,3 @@ export interface PlannedEvent {
   isDraft?: boolean;
   description: string;
 }
-

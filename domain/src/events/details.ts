@@ -52,9 +52,22 @@ export type EventTimeProblem = 'endBeforeStart' | 'tooLong' | 'startInPast' | 'e
 type WhenAndWhere = Pick<LiveEvent, 'startAt' | 'endAt' | 'venueName' | 'address' | 'lat' | 'lng'>;
 
 export function detailsOfEvent(event: LiveEvent): EventDetails {
-  const { title, description, category, posterKey, startAt, endAt, venueName, address, lat, lng } = event;
+  const { title, description, category, posterKey, startAt, endAt, venueName, address, lat, lng } =
+    event;
   const cityId = event.city.id;
-  return { title, description, category, posterKey, startAt, endAt, venueName, address, lat, lng, cityId };
+  return {
+    title,
+    description,
+    category,
+    posterKey,
+    startAt,
+    endAt,
+    venueName,
+    address,
+    lat,
+    lng,
+    cityId,
+  };
 }
 
 /** `savedStartAt` may have passed, so that a running event can still be edited. */
@@ -84,7 +97,11 @@ export function isEventMoved(before: WhenAndWhere, next: WhenAndWhere): boolean 
 export function nextEdition({ startAt, endAt }: Span, timeZone: string, now: Date): Span {
   const weeks = Math.max(1, Math.ceil((now.getTime() + DAY - startAt.getTime()) / (7 * DAY)));
   const later = (instant: Date): Date =>
-    boundaryAt(shiftDay(dayIn(instant, timeZone), 7 * weeks), minuteIn(instant, timeZone), timeZone);
+    boundaryAt(
+      shiftDay(dayIn(instant, timeZone), 7 * weeks),
+      minuteIn(instant, timeZone),
+      timeZone,
+    );
   return { startAt: later(startAt), endAt: later(endAt) };
 }
 

@@ -12,8 +12,12 @@ export function PinBubble({
 }): ReactNode {
   const isSelected = cluster.ids.some((id) => selectedIds.includes(id));
   const isGroup = cluster.ids.length > 1;
-  const [fill, tone] = isGroup ? (['bg-accent', 'white'] as const) : (['bg-surface', 'ink'] as const);
-  const shape = isGroup ? 'h-10 min-w-10 border-[3px] border-white' : 'h-8 border border-edge px-2.5';
+  const [fill, tone] = isGroup
+    ? (['bg-accent', 'white'] as const)
+    : (['bg-surface', 'ink'] as const);
+  const shape = isGroup
+    ? 'h-10 min-w-10 border-[3px] border-white'
+    : 'h-8 border border-edge px-2.5';
   return (
     <View
       className={`items-center justify-center rounded-full ${shape} ${isSelected ? 'bg-ink' : fill}`}

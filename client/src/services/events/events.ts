@@ -1,9 +1,4 @@
-import {
-  EVENT_LIMITS,
-  idSchema,
-  type LiveEvent,
-  type TicketTier,
-} from '@footlight/domain';
+import { EVENT_LIMITS, idSchema, type LiveEvent, type TicketTier } from '@footlight/domain';
 import { doc, limit, orderBy, query, where } from 'firebase/firestore';
 import { useAccount } from '../../provider/account';
 import { useCollections } from '../core/collections';

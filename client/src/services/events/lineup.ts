@@ -44,6 +44,11 @@ export function useReceivedInvitations(): LivePages<LineupInvitation> {
   const invitations = useCollections()('lineupInvitations');
   return useLivePages(
     ['receivedInvitations'],
-    query(invitations, where('entertainerId', '==', id), where('endAt', '>', now), orderBy('endAt')),
+    query(
+      invitations,
+      where('entertainerId', '==', id),
+      where('endAt', '>', now),
+      orderBy('endAt'),
+    ),
   );
 }

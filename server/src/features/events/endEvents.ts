@@ -15,6 +15,9 @@ function endEvent(context: Context, eventId: string): Promise<void> {
 
 export const endEvents: Job = (context) =>
   sweepOver(
-    context.collection('events').where('status', '==', 'published').where('endAt', '<=', context.now()),
+    context
+      .collection('events')
+      .where('status', '==', 'published')
+      .where('endAt', '<=', context.now()),
     ({ id }) => endEvent(context, id),
   );

@@ -4,7 +4,10 @@ import { find } from '../../core/read';
 import { commitmentsOf } from './commitments';
 import { loadOwnEvent } from './ownEvent';
 
-export const previewCancellation: Handler<'events', 'previewCancellation'> = async (call, { eventId }) => {
+export const previewCancellation: Handler<'events', 'previewCancellation'> = async (
+  call,
+  { eventId },
+) => {
   const event = await loadOwnEvent(call, eventId);
   const [{ hasOrders, openBookings }, sales] = await Promise.all([
     commitmentsOf(call, event),

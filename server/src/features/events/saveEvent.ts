@@ -70,7 +70,12 @@ export const saveEvent: Handler<'events', 'save'> = async (call, input) => {
       promoterName: promoter.displayName,
     };
     if (before) await revise(call, transaction, before, { ...before, ...fields });
-    else transaction.set(ref, { ...newDraft(call, eventId, promoter), ...fields, fromPriceCents: null });
+    else
+      transaction.set(ref, {
+        ...newDraft(call, eventId, promoter),
+        ...fields,
+        fromPriceCents: null,
+      });
     return before?.status;
   });
   if (status === 'published') await announceEventChange(call, eventId);

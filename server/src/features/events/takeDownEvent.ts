@@ -5,7 +5,10 @@ import { unwindEvent } from '../tickets/unwindEvent';
 import { callOffLineup, invitationsTo } from './invitations';
 
 /** Cancels a published event and refunds its orders. Safe to repeat. Gives the status it ends in. */
-export async function takeDownEvent(context: Context, eventId: string): Promise<EventStatus | undefined> {
+export async function takeDownEvent(
+  context: Context,
+  eventId: string,
+): Promise<EventStatus | undefined> {
   const ref = context.collection('events').doc(eventId);
   const status = await context.db.runTransaction(async (transaction) => {
     const event = await find(ref, transaction);

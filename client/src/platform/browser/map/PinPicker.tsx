@@ -8,13 +8,22 @@ import { useViewport } from './useViewport';
 
 const PIN = 44;
 
-export function PinPicker({ firstFocus, value, onChange, radiusKm, ...area }: PinPickerProps): ReactNode {
+export function PinPicker({
+  firstFocus,
+  value,
+  onChange,
+  radiusKm,
+  ...area
+}: PinPickerProps): ReactNode {
   const { t } = useTranslation('events');
   const viewport = useViewport(firstFocus, radiusKm);
   const [x, y] = viewport.pixelOf(value);
   return (
     <DrawnMap {...area} isInPage viewport={viewport} onTap={onChange}>
-      <View className="pointer-events-none absolute" style={{ left: x - PIN / 2, top: y - PIN + 4 }}>
+      <View
+        className="pointer-events-none absolute"
+        style={{ left: x - PIN / 2, top: y - PIN + 4 }}
+      >
         <Icon name="map-marker" size={PIN} tone="accent" label={t('map.venuePin')} />
       </View>
     </DrawnMap>

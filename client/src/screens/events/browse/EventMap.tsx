@@ -47,7 +47,10 @@ export function EventMap({ area, events, onMore }: Props): ReactNode {
         </View>
       )}
       {selected.length > 0 && (
-        <ScrollView className="absolute inset-x-0 bottom-0 max-h-[50%]" contentContainerClassName="gap-2 p-2">
+        <ScrollView
+          className="absolute inset-x-0 bottom-0 max-h-[50%]"
+          contentContainerClassName="gap-2 p-2"
+        >
           {selected.map((event) => (
             <Tappable
               key={event.id}

@@ -63,7 +63,9 @@ export function FilterBar({ filters, timeZone, onChange }: Props): ReactNode {
           lookOf={(each) => ({ isSelected: each === day, isDisabled: each < today })}
           onPress={(each) => chooseDates({ day: each })}
         />
-        {day && <Button look="quiet" label={t('browse.anyDay')} onPress={() => chooseDates(null)} />}
+        {day && (
+          <Button look="quiet" label={t('browse.anyDay')} onPress={() => chooseDates(null)} />
+        )}
       </Sheet>
     </View>
   );

@@ -46,13 +46,21 @@ export function NearbyEvents({ area }: { area: SearchArea }): ReactNode {
           <Segments
             options={VIEWS.map((value) => ({ value, label: t(`browse.${value}`) }))}
             value={view}
-            onChange={setView}
+            onChange={(next) => setView(next)}
           />
         </View>
-        <Chip icon="qrcode" label={t('browse.myTickets')} onPress={() => navigation.navigate('MyTickets')} />
+        <Chip
+          icon="qrcode"
+          label={t('browse.myTickets')}
+          onPress={() => navigation.navigate('MyTickets')}
+        />
       </View>
       <FilterBar filters={filters} timeZone={area.city.timeZone} onChange={setFilters} />
-      <Loaded source={nearby} empty={empty} skeleton={<Skeleton className="px-4" heights={[260, 260]} />}>
+      <Loaded
+        source={nearby}
+        empty={empty}
+        skeleton={<Skeleton className="px-4" heights={[260, 260]} />}
+      >
         {(events) =>
           view === 'map' ? (
             <EventMap

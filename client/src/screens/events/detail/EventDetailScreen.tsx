@@ -1,7 +1,7 @@
 import { eventPhase, isEventClosed, type LiveEvent } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, ListGroup, ListRow, Picture, Screen } from '../../../components';
+import { IconButton, ListGroup, ListRow, Picture, Screen, Text } from '../../../components';
 import { useAccount } from '../../../provider/account';
 import { useNow } from '../../../provider/now';
 import { useEvent } from '../../../services/events/events';
@@ -47,7 +47,12 @@ function EventDetail({ event }: { event: LiveEvent }): ReactNode {
     >
       <EventHeading event={event} />
       <EventNotice event={event} phase={eventPhase(event, now)} />
-      {isAhead && purchase.tiers}
+      {isAhead && (
+        <>
+          <Text variant="section">{t('steps.tickets')}</Text>
+          {purchase.tiers}
+        </>
+      )}
       <EventAbout event={event} />
       <ListGroup>
         {isOwn ? (
@@ -60,7 +65,9 @@ function EventDetail({ event }: { event: LiveEvent }): ReactNode {
           <ListRow
             icon="flag-outline"
             title={t('detail.report')}
-            onPress={() => navigation.navigate('Report', { targetType: 'event', targetId: event.id })}
+            onPress={() =>
+              navigation.navigate('Report', { targetType: 'event', targetId: event.id })
+            }
           />
         )}
       </ListGroup>

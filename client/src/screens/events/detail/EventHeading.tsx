@@ -22,7 +22,11 @@ export function EventHeading({ event }: { event: LiveEvent }): ReactNode {
         <Text tone="muted">{words.venue(event)}</Text>
       </View>
       {event.lineup.length > 0 && event.status !== 'cancelled' && (
-        <View role="group" aria-label={t('steps.lineup')} className="flex-row flex-wrap gap-x-5 gap-y-3">
+        <View
+          role="group"
+          aria-label={t('steps.lineup')}
+          className="flex-row flex-wrap gap-x-5 gap-y-3"
+        >
           {event.lineup.map(({ entertainerId, stageName, thumbKey, joinedBy }) => (
             <Tappable
               key={entertainerId}

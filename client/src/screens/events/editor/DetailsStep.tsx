@@ -68,7 +68,9 @@ export function DetailsStep({ event }: { event: LiveEvent | null }): ReactNode {
       <Controller
         control={control}
         name="posterKey"
-        render={({ field }) => <PosterField upload={upload} value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <PosterField upload={upload} value={field.value} onChange={field.onChange} />
+        )}
       />
       <FormText
         multiline

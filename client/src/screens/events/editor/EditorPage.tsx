@@ -20,7 +20,15 @@ interface Props extends PropsWithChildren {
 }
 
 /** A draft goes through the steps in turn. A published event is edited one part at a time. */
-export function EditorPage({ step, event, isDirty = false, isBusy, submit, finish, children }: Props): ReactNode {
+export function EditorPage({
+  step,
+  event,
+  isDirty = false,
+  isBusy,
+  submit,
+  finish,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation(['events', 'common']);
   const navigation = useAppNavigation();
   const release = useLeaveGuard(isDirty);
@@ -57,7 +65,12 @@ export function EditorPage({ step, event, isDirty = false, isBusy, submit, finis
       {index > 0 && <Button look="quiet" label={t('editor.previous')} onPress={() => move(-1)} />}
       <View className="flex-1">
         {finish ?? (
-          <Button needsNetwork label={t('common:continue')} isBusy={isBusy} onPress={() => move(1)} />
+          <Button
+            needsNetwork
+            label={t('common:continue')}
+            isBusy={isBusy}
+            onPress={() => move(1)}
+          />
         )}
       </View>
     </View>
@@ -65,7 +78,9 @@ export function EditorPage({ step, event, isDirty = false, isBusy, submit, finis
   return (
     <Screen
       title={event?.title ?? t('editor.newEvent')}
-      actions={event && !isDirty && <Pill icon="cloud-check-outline" label={t('editor.draftSaved')} />}
+      actions={
+        event && !isDirty && <Pill icon="cloud-check-outline" label={t('editor.draftSaved')} />
+      }
       footer={footer}
     >
       <Steps names={EDITOR_STEPS.map((name) => t(`steps.${name}`))} current={index} />

@@ -1,14 +1,25 @@
 import { overlaps, type Booking, type LineupInvitation, type LiveEvent } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { askToConfirm, Avatar, IconButton, ListGroup, ListRow, Loaded, Skeleton } from '../../../components';
+import {
+  askToConfirm,
+  Avatar,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Loaded,
+  Skeleton,
+} from '../../../components';
 import { useAction } from '../../../services/core/actions';
 import { useOpenLineupBookings, useSentInvitations } from '../../../services/events/lineup';
 import { useAppNavigation } from '../../navigation';
 
 const ONE_ROW = <Skeleton heights={[64]} />;
 
-function standingOf(booking: Booking, event: LiveEvent): 'requested' | 'unpaid' | 'booking' | 'otherTime' {
+function standingOf(
+  booking: Booking,
+  event: LiveEvent,
+): 'requested' | 'unpaid' | 'booking' | 'otherTime' {
   if (!overlaps(booking, event)) return 'otherTime';
   if (booking.state === 'requested') return 'requested';
   return booking.state === 'accepted' ? 'unpaid' : 'booking';
@@ -39,7 +50,10 @@ export function BookedActs({ event }: { event: LiveEvent }): ReactNode {
 export function InvitedActs({ event }: { event: LiveEvent }): ReactNode {
   const { t } = useTranslation('events');
   const withdrawal = useAction('events', 'withdrawInvitation');
-  const withdraw = async ({ stageName: name, entertainerId: actId }: LineupInvitation): Promise<void> => {
+  const withdraw = async ({
+    stageName: name,
+    entertainerId: actId,
+  }: LineupInvitation): Promise<void> => {
     const question = {
       title: t('lineup.withdrawTitle'),
       body: t('lineup.withdrawBody', { name }),
@@ -56,7 +70,9 @@ export function InvitedActs({ event }: { event: LiveEvent }): ReactNode {
               key={invitation.id}
               leading={<Avatar name={invitation.stageName} mediaKey={invitation.thumbKey} />}
               title={invitation.stageName}
-              subtitle={t(`lineup.states.${invitation.state === 'accepted' ? 'invitation' : invitation.state}`)}
+              subtitle={t(
+                `lineup.states.${invitation.state === 'accepted' ? 'invitation' : invitation.state}`,
+              )}
               trailing={
                 <IconButton
                   icon="close"

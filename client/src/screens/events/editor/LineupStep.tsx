@@ -44,7 +44,6 @@ export function LineupStep({ event }: { event: LiveEvent }): ReactNode {
       {purpose && (
         <ActPickerSheet
           isOpen
-          title={t(`lineup.${purpose}`)}
           near={{ lat: event.lat, lng: event.lng }}
           onChoose={choose}
           onClose={() => setPurpose(null)}

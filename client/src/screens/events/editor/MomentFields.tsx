@@ -18,7 +18,10 @@ export function MomentFields({ control, edge }: Props): ReactNode {
   const { t } = useTranslation('events');
   const day = useController({ control, rules, name: `${edge}Day` });
   const minute = useController({ control, rules, name: `${edge}Min` });
-  const [startDay, startMin, endMin] = useWatch({ control, name: ['startDay', 'startMin', 'endMin'] });
+  const [startDay, startMin, endMin] = useWatch({
+    control,
+    name: ['startDay', 'startMin', 'endMin'],
+  });
   const implied = edge === 'end' ? impliedEndDay({ startDay, startMin, endMin }) : null;
   const wordsFor = (error?: FieldError): string | undefined =>
     error &&

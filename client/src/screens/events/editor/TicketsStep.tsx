@@ -13,11 +13,22 @@ export function TicketsStep({ event }: { event: LiveEvent }): ReactNode {
     <EditorPage step="tickets" event={event}>
       <TierRows
         event={event}
-        empty={<EmptyState icon="ticket-outline" title={t('tiers.noneTitle')} body={t('tiers.noneBody')} />}
+        empty={
+          <EmptyState
+            icon="ticket-outline"
+            title={t('tiers.noneTitle')}
+            body={t('tiers.noneBody')}
+          />
+        }
         onEdit={(tier) => setEditing({ tier })}
       />
       <Button look="quiet" icon="plus" label={t('tiers.add')} onPress={() => setEditing({})} />
-      <Notice icon="cash-check" tone="good" title={t('tiers.noFeesTitle')} text={t('tiers.noFees')} />
+      <Notice
+        icon="cash-check"
+        tone="good"
+        title={t('tiers.noFeesTitle')}
+        text={t('tiers.noFees')}
+      />
       {editing && <TierSheet event={event} tier={editing.tier} onClose={() => setEditing(null)} />}
     </EditorPage>
   );

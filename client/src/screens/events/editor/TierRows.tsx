@@ -20,7 +20,8 @@ export function TierRows({ event, title, empty, onEdit }: Props): ReactNode {
   const factsOf = ({ quantity, sold, salesEndAt }: TicketTier): string =>
     [
       t('tiers.left', { left: format.number(quantity - sold), quantity: format.number(quantity) }),
-      salesEndAt < event.endAt && t('tiers.until', { time: format.dateTime(salesEndAt, event.timeZone) }),
+      salesEndAt < event.endAt &&
+        t('tiers.until', { time: format.dateTime(salesEndAt, event.timeZone) }),
     ]
       .filter(Boolean)
       .join(' · ');

@@ -1,4 +1,9 @@
-import { EVENT_LIMITS, maxTicketPriceCents, type LiveEvent, type TicketTier } from '@footlight/domain';
+import {
+  EVENT_LIMITS,
+  maxTicketPriceCents,
+  type LiveEvent,
+  type TicketTier,
+} from '@footlight/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
@@ -23,7 +28,11 @@ export function TierSheet({ event, tier, onClose }: Props): ReactNode {
   const [isAsking, setIsAsking] = useState(false);
   const save = useAction('events', 'saveTier', { showsOwnError: true });
   const removal = useAction('events', 'removeTier', { showsOwnError: true });
-  const { control, handleSubmit, formState: { isDirty } } = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
     resolver: zodResolver(tierFormSchema(event, format.locale)),
     defaultValues: tierFormOf(event, tier, format),
   });
@@ -46,13 +55,20 @@ export function TierSheet({ event, tier, onClose }: Props): ReactNode {
   const footer = (
     <>
       <ErrorNotice error={removal.submittedAt > save.submittedAt ? removal.error : save.error} />
-      <Button needsNetwork label={t('tiers.save')} isBusy={save.isPending} onPress={() => void submit()} />
+      <Button
+        needsNetwork
+        label={t('tiers.save')}
+        isBusy={save.isPending}
+        onPress={() => void submit()}
+      />
       {tier?.sold === 0 && (
         <Button
           look="link"
           label={t('tiers.remove.confirm')}
           isBusy={removal.isPending}
-          onPress={() => void ask('tiers.remove', () => removal.mutate({ eventId, tierId: tier.id }, closeAfter))}
+          onPress={() =>
+            void ask('tiers.remove', () => removal.mutate({ eventId, tierId: tier.id }, closeAfter))
+          }
         />
       )}
     </>
@@ -78,7 +94,9 @@ export function TierSheet({ event, tier, onClose }: Props): ReactNode {
         inputMode="decimal"
         label={t('tiers.price', { currency })}
         hint={t(tier?.sold ? 'tiers.newPriceHint' : 'tiers.priceHint')}
-        invalidText={t('tiers.priceRule', { max: format.price(maxTicketPriceCents(currency), currency) })}
+        invalidText={t('tiers.priceRule', {
+          max: format.price(maxTicketPriceCents(currency), currency),
+        })}
       />
       <FormText
         control={control}
@@ -92,7 +110,12 @@ export function TierSheet({ event, tier, onClose }: Props): ReactNode {
         control={control}
         name="deadline"
         render={({ field, fieldState }) => (
-          <DeadlineField event={event} value={field.value} isInvalid={fieldState.invalid} onChange={field.onChange} />
+          <DeadlineField
+            event={event}
+            value={field.value}
+            isInvalid={fieldState.invalid}
+            onChange={field.onChange}
+          />
         )}
       />
     </Sheet>

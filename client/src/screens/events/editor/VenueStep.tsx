@@ -1,4 +1,10 @@
-import { detailsOfEvent, EVENT_LIMITS, eventDetailsSchema, pointSchema, type LiveEvent } from '@footlight/domain';
+import {
+  detailsOfEvent,
+  EVENT_LIMITS,
+  eventDetailsSchema,
+  pointSchema,
+  type LiveEvent,
+} from '@footlight/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';

@@ -15,8 +15,10 @@ import {
 } from '@footlight/domain';
 import { z } from 'zod';
 
-export interface DetailsForm
-  extends Pick<EventDetails, 'title' | 'description' | 'category' | 'posterKey'> {
+export interface DetailsForm extends Pick<
+  EventDetails,
+  'title' | 'description' | 'category' | 'posterKey'
+> {
   city: City | null;
   startDay: Day | null;
   startMin: number | null;
@@ -37,7 +39,14 @@ export function impliedEndDay({ startDay, startMin, endMin }: Times): Day | null
 export function detailsFormOf(event: LiveEvent | null, homeCity: City | null): DetailsForm {
   if (!event) {
     const times = { startDay: null, startMin: 20 * 60, endDay: null, endMin: 23 * 60 };
-    return { title: '', description: '', category: 'club', posterKey: null, city: homeCity, ...times };
+    return {
+      title: '',
+      description: '',
+      category: 'club',
+      posterKey: null,
+      city: homeCity,
+      ...times,
+    };
   }
   const { title, description, category, posterKey, city, startAt, endAt, timeZone } = event;
   const times = {
@@ -52,7 +61,10 @@ export function detailsFormOf(event: LiveEvent | null, homeCity: City | null): D
 
 /** Turns the form into what is saved. Each time field's issue has a `DetailsProblem` as its message. */
 export function detailsFormSchema(event: LiveEvent | null): z.ZodType<EventDetails, DetailsForm> {
-  const day = z.string().nullable().refine((text) => daySchema.safeParse(text).success, 'required');
+  const day = z
+    .string()
+    .nullable()
+    .refine((text) => daySchema.safeParse(text).success, 'required');
   const minute = z.number().nullable().pipe(z.number('required'));
   return eventDetailsSchema
     .pick({ title: true, description: true, category: true, posterKey: true })

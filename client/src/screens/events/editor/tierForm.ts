@@ -26,7 +26,11 @@ export function deadlineAt(instant: Date, timeZone: string): TierForm['deadline'
   return { day: dayIn(instant, timeZone), minute: minuteIn(instant, timeZone) };
 }
 
-export function tierFormOf(event: LiveEvent, tier: TicketTier | undefined, format: Format): TierForm {
+export function tierFormOf(
+  event: LiveEvent,
+  tier: TicketTier | undefined,
+  format: Format,
+): TierForm {
   if (!tier) return { name: '', price: '', quantity: '', deadline: null };
   return {
     name: tier.name,
@@ -36,10 +40,16 @@ export function tierFormOf(event: LiveEvent, tier: TicketTier | undefined, forma
   };
 }
 
-export function tierFormSchema(event: LiveEvent, locale: string): z.ZodType<TierDetailsInput, TierForm> {
+export function tierFormSchema(
+  event: LiveEvent,
+  locale: string,
+): z.ZodType<TierDetailsInput, TierForm> {
   const { name, priceCents, quantity } = tierDetailsSchema.shape;
   const deadline = z
-    .object({ day: z.string().nullable().pipe(daySchema), minute: z.number().nullable().pipe(z.number()) })
+    .object({
+      day: z.string().nullable().pipe(daySchema),
+      minute: z.number().nullable().pipe(z.number()),
+    })
     .transform(({ day, minute }) => instantAt(day, minute, event.timeZone))
     .pipe(z.date().max(event.endAt));
   return z

@@ -26,7 +26,11 @@ export function useSaveEvent(event: LiveEvent | null): SaveEvent {
       const concernsOthers = isPublished || Boolean(event?.lineup.length);
       if (event && concernsOthers && isEventMoved(event, next) && !(await askToConfirm(question)))
         return;
-      const details = { ...next, startAt: next.startAt.toISOString(), endAt: next.endAt.toISOString() };
+      const details = {
+        ...next,
+        startAt: next.startAt.toISOString(),
+        endAt: next.endAt.toISOString(),
+      };
       const onSuccess = ({ eventId }: { eventId: string }): void => {
         if (isPublished) toast.done(t('common:saved'));
         onSaved(eventId);

@@ -19,7 +19,11 @@ export function InvitationsScreen(): ReactNode {
   );
   return (
     <Screen title={t('invitations.title')} scrolls={false}>
-      <Loaded source={received} empty={empty} skeleton={<Skeleton className="px-4" heights={[200, 200]} />}>
+      <Loaded
+        source={received}
+        empty={empty}
+        skeleton={<Skeleton className="px-4" heights={[200, 200]} />}
+      >
         {(invitations) => (
           <LongList
             data={invitations}

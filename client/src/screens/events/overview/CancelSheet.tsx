@@ -58,10 +58,18 @@ export function CancelSheet({ eventId, onClose }: { eventId: string; onClose(): 
             <Card>
               <AmountRow label={t('cancel.tickets')} amount={format.number(tickets)} />
               <Divider />
-              <AmountRow isTotal label={t('cancel.total')} amount={format.money(refundCents, currency)} />
+              <AmountRow
+                isTotal
+                label={t('cancel.total')}
+                amount={format.money(refundCents, currency)}
+              />
             </Card>
             {openBookings > 0 && (
-              <Notice icon="alert" tone="warn" text={t('cancel.bookings', { count: openBookings })} />
+              <Notice
+                icon="alert"
+                tone="warn"
+                text={t('cancel.bookings', { count: openBookings })}
+              />
             )}
           </>
         )}

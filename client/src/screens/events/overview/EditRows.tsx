@@ -19,7 +19,11 @@ export function EditRows({ event }: { event: LiveEvent }): ReactNode {
       icon: 'microphone-variant',
       value: t('overview.confirmed', { count: event.lineup.length }),
     },
-    { step: 'tickets', icon: 'ticket-outline', value: cents === null ? t('overview.noTiers') : price },
+    {
+      step: 'tickets',
+      icon: 'ticket-outline',
+      value: cents === null ? t('overview.noTiers') : price,
+    },
   ] as const;
   return (
     <ListGroup title={t('overview.edit')}>

@@ -36,7 +36,9 @@ function MainAction({ event, now }: { event: LiveEvent; now: Date }): ReactNode 
         />
       );
     case 'paused':
-      return <Button label={t('verify.confirm')} onPress={() => navigation.navigate('Verification')} />;
+      return (
+        <Button label={t('verify.confirm')} onPress={() => navigation.navigate('Verification')} />
+      );
     case 'running':
       return (
         <Button

@@ -7,7 +7,13 @@ import { useAction, useAnswer, useCall, useWrite } from '../../../services/core/
 import { useAppNavigation } from '../../navigation';
 import { CancelSheet } from './CancelSheet';
 
-export function ManageRows({ event, isClosed }: { event: LiveEvent; isClosed: boolean }): ReactNode {
+export function ManageRows({
+  event,
+  isClosed,
+}: {
+  event: LiveEvent;
+  isClosed: boolean;
+}): ReactNode {
   const { t } = useTranslation('events');
   const navigation = useAppNavigation();
   const call = useCall();
