@@ -41,7 +41,10 @@ export async function requestInput(
   const city =
     plan.city ?? (await load(world.collection('entertainerProfiles').doc(act.id))).baseCity;
   return {
-    ...{ street, eventType, note, eventId },
+    street,
+    eventType,
+    note,
+    eventId,
     requestKey: randomUUID(),
     serviceId: service.id,
     cityId: city.id,

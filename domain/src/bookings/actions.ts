@@ -10,13 +10,14 @@ import {
 import { OCCASIONS } from './records';
 
 export const MAX_BOOKING_TEXT = 1000;
+export const MAX_VENUE_TEXT = 240;
 
 const cents = z.int().min(0);
 const remark = z.string().trim().max(MAX_BOOKING_TEXT);
 const booking = z.object({ bookingId: idSchema });
 
 export const gigDetailsSchema = z.object({
-  street: z.string().trim().min(3).max(120),
+  street: z.string().trim().min(1).max(MAX_VENUE_TEXT),
   eventType: z.enum(OCCASIONS),
   note: remark,
 });

@@ -7,4 +7,5 @@ export * from './refundSplit';
 export * from './reminders';
 export * from './replyTime';
 export * from './slot';
+export * from './suggestions';
 export * from './transitions';

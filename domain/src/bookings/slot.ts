@@ -24,15 +24,19 @@ export function gigSpan(day: Day, startMin: number, endMin: number, timeZone: st
   return startAt && endAt && { startAt, endAt };
 }
 
-interface Wish {
-  span: Span;
+export interface GigConditions {
   schedule: Schedule;
   minHours: number | null;
   now: Date;
 }
 
 /** Why a time can't be requested. The form and the server ask the same question. */
-export function gigTimeRefusal({ span, schedule, minHours, now }: Wish): Refusal | null {
+export function gigTimeRefusal({
+  span,
+  schedule,
+  minHours,
+  now,
+}: GigConditions & { span: Span }): Refusal | null {
   const duration = span.endAt.getTime() - span.startAt.getTime();
   if (duration <= 0) return bookingsRefusal('endsBeforeStart');
   if (duration > LONGEST_GIG) return bookingsRefusal('tooLong');

@@ -36,8 +36,16 @@ export function tellParties(
     booking;
   const { totalCents, payoutCents, refundedCents, earnedCents } = booking;
   const details = {
-    ...{ customerName, stageName, serviceTitle, startAt, timeZone },
-    ...{ totalCents, payoutCents, refundedCents, earnedCents, currency },
+    customerName,
+    stageName,
+    serviceTitle,
+    startAt,
+    timeZone,
+    totalCents,
+    payoutCents,
+    refundedCents,
+    earnedCents,
+    currency,
     ...(dueAt && { dueAt }),
     ...(rating !== null && { rating }),
   };

@@ -1,9 +1,30 @@
-import { checkBookingStep, commonRefusal, Refusal, type ReturnCause } from '@footlight/domain';
+import {
+  checkBookingStep,
+  commonRefusal,
+  Refusal,
+  type Bill,
+  type Booking,
+  type ReturnCause,
+} from '@footlight/domain';
 import { load } from '../../core/read';
 import type { Payable } from '../payments/payable';
 import { mayPerform, requirePerformer } from './bookableAct';
 import { catchUp } from './deadlines';
 import { moveBooking } from './moveBooking';
+
+export function billFor(booking: Booking): Bill {
+  return {
+    sellerId: booking.entertainerId,
+    groupId: booking.id,
+    title: booking.stageName,
+    itemId: booking.serviceId,
+    itemName: booking.serviceTitle,
+    qty: 1,
+    feeCents: booking.feeCents,
+    amountCents: booking.totalCents,
+    currency: booking.currency,
+  };
+}
 
 export const bookingPayable: Payable = {
   async bill(call, id) {
@@ -13,17 +34,7 @@ export const bookingPayable: Payable = {
     const transition = checkBookingStep(booking, 'pay', 'customer', call.now());
     if (transition instanceof Refusal) throw transition;
     await requirePerformer(call, booking.entertainerId);
-    return {
-      sellerId: booking.entertainerId,
-      groupId: id,
-      title: booking.stageName,
-      itemId: booking.serviceId,
-      itemName: booking.serviceTitle,
-      qty: 1,
-      feeCents: booking.feeCents,
-      amountCents: booking.totalCents,
-      currency: booking.currency,
-    };
+    return billFor(booking);
   },
 
   reads: (context, { purchase, sellerId }) => [

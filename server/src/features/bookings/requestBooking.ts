@@ -80,7 +80,12 @@ export const requestBooking: Handler<'bookings', 'request'> = async (call, input
   const span = { startAt: input.startAt, endAt: input.endAt };
   const booking = newBooking(
     {
-      ...{ id: ref.id, customer, act, service, city, span },
+      id: ref.id,
+      customer,
+      act,
+      service,
+      city,
+      span,
       venueAddress: input.street,
       eventType: input.eventType,
       note: maskContacts(input.note, (customer.city ?? city).country),

@@ -1,0 +1,77 @@
+import { bookingStateAt, type Booking, type BookingSide } from '@footlight/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, toast } from '../../components';
+import { useFormat } from '../../locales/format';
+import { useAction } from '../../services/core/actions';
+import { useAppNavigation } from '../navigation';
+import { nextTask } from './nextTask';
+
+interface Props {
+  booking: Booking;
+  side: BookingSide;
+  now: Date;
+  onDecline(): void;
+}
+
+export function BookingFooter({ booking, side, now, onDecline }: Props): ReactNode {
+  const { t } = useTranslation(['bookings', 'reviews']);
+  const { money } = useFormat();
+  const { navigate } = useAppNavigation();
+  const accept = useAction('bookings', 'accept');
+  const complete = useAction('bookings', 'complete');
+  const { id: bookingId, entertainerId: actId, serviceId, currency } = booking;
+  const buttons = {
+    accept: {
+      label: t('actions.accept', { amount: money(booking.payoutCents, currency) }),
+      isBusy: accept.isPending,
+      onPress: () =>
+        accept.mutate({ bookingId }, { onSuccess: () => toast.done(t('actions.accepted')) }),
+    },
+    pay: {
+      label: t('actions.pay', { amount: money(booking.totalCents, currency) }),
+      onPress: () => navigate('Checkout', { kind: 'booking', id: bookingId }),
+    },
+    complete: {
+      label: t('actions.complete'),
+      isBusy: complete.isPending,
+      onPress: () =>
+        complete.mutate({ bookingId }, { onSuccess: () => toast.done(t('actions.completed')) }),
+    },
+    review: {
+      label: t('reviews:write.title'),
+      onPress: () => navigate('WriteReview', { bookingId }),
+    },
+    again: {
+      label: t('detail.again'),
+      onPress: () => navigate('BookingRequest', { actId, serviceId }),
+    },
+  };
+  const mayRebook =
+    side === 'customer' && ['completed', 'expired'].includes(bookingStateAt(booking, now));
+  const main = nextTask(booking, side, now) ?? (mayRebook ? 'again' : null);
+  const isAnswering = main === 'accept';
+  return (
+    <>
+      {isAnswering && <Button needsNetwork {...buttons.accept} />}
+      <View className="flex-row gap-2.5">
+        <Button
+          look="quiet"
+          className={main && !isAnswering ? 'min-w-20' : 'flex-1'}
+          label={t('detail.chat')}
+          onPress={() => navigate('StartChat', { bookingId })}
+        />
+        {isAnswering && (
+          <Button
+            look="danger"
+            className="flex-1"
+            label={t('exits.decline.confirm')}
+            onPress={onDecline}
+          />
+        )}
+        {main && !isAnswering && <Button needsNetwork className="flex-1" {...buttons[main]} />}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { bookingStateAt, type Booking } from '@footlight/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Notice } from '../../../components';
+import { useAccount } from '../../../provider/account';
+import { useNow } from '../../../provider/now';
+import { BookingSummary } from '../BookingSummary';
+import { PriceCard } from '../PriceCard';
+import { Remarks } from '../Remarks';
+import { Timeline } from '../Timeline';
+import { DecisionForm } from './DecisionForm';
+import { SplitRows } from './SplitRows';
+
+const COLUMN = 'shrink grow basis-[300px] gap-3';
+
+/** A booking as support sees it: the facts on one side and the decision on the other. */
+export function CaseFile({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation('bookings');
+  const now = useNow();
+  const isOwnCase = booking.partyIds.includes(useAccount().id);
+  const isDisputed = booking.state === 'disputed';
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      <View className={COLUMN}>
+        <BookingSummary
+          booking={booking}
+          party="entertainer"
+          state={bookingStateAt(booking, now)}
+        />
+        <Timeline booking={booking} viewer="admin" now={now} />
+        <PriceCard price={booking} side="customer" />
+      </View>
+      <View className={COLUMN}>
+        <Remarks booking={booking} />
+        {isDisputed &&
+          (isOwnCase ? (
+            <Notice icon="account-alert" tone="warn" text={t('errors.ownCase')} />
+          ) : (
+            <DecisionForm booking={booking} />
+          ))}
+        {booking.decision && (
+          <Card>
+            <SplitRows booking={booking} refundPercent={booking.decision.refundPercent} />
+          </Card>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { DAY, HOUR, minuteIn, suggestGigs, type Day, type Span } from '@footlight/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Chip, Notice } from '../../../components';
+import { useFormat } from '../../../locales/format';
+
+const USUAL_LENGTH = 3 * HOUR;
+/** Earlier hours are the tail of the night before: they can be typed, but aren't suggested. */
+const MORNING = 8 * 60;
+
+interface Props {
+  day: Day;
+  spans: Span[];
+  timeZone: string;
+  minHours: number | null;
+  chosen: Span | null;
+  onChoose(startMin: number, endMin: number): void;
+}
+
+/** A day's free stretches, and start times that fill in both fields with one tap. */
+export function FreeTimes({ day, spans, timeZone, minHours, chosen, onChoose }: Props): ReactNode {
+  const { t } = useTranslation('bookings', { keyPrefix: 'request' });
+  const format = useFormat();
+  const minuteOf = (at: Date): number => minuteIn(at, timeZone);
+  const lengthOf = ({ startAt, endAt }: Span): number => endAt.getTime() - startAt.getTime();
+  const wordsFor = (span: Span): string => {
+    const time = format.clock(minuteOf(span.startAt));
+    if (lengthOf(span) < DAY) return `${time} – ${format.clock(minuteOf(span.endAt))}`;
+    return minuteOf(span.startAt) === 0 ? t('allDay') : t('freeFrom', { time });
+  };
+  if (spans.length === 0)
+    return (
+      <Notice
+        icon="calendar-remove"
+        tone="warn"
+        title={t('nothingFree', { day: format.day(day) })}
+      />
+    );
+
+  const gigs = suggestGigs(spans, {
+    day,
+    timeZone,
+    wanted: chosen ? lengthOf(chosen) : USUAL_LENGTH,
+    shortest: (minHours ?? 1) * HOUR,
+  }).filter(({ startAt }) => minuteOf(startAt) >= MORNING);
+  return (
+    <View className="gap-1">
+      <Notice
+        icon="clock-check-outline"
+        tone="good"
+        title={t('freeOn', { day: format.day(day) })}
+        text={spans.map(wordsFor).join(' · ')}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-4"
+        contentContainerClassName="gap-2 px-4"
+      >
+        {gigs.map(({ startAt, endAt }) => (
+          <Chip
+            key={startAt.getTime()}
+            label={format.clock(minuteOf(startAt))}
+            isSelected={startAt.getTime() === chosen?.startAt.getTime()}
+            onPress={() => onChoose(minuteOf(startAt), minuteOf(endAt))}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

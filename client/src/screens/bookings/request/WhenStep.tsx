@@ -1,0 +1,114 @@
+import { dayIn, roomForGig, type Day, type Span } from '@footlight/domain';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChoiceRow, Field, ListGroup, MonthGrid, Text, TimeField } from '../../../components';
+import { useFormat } from '../../../locales/format';
+import { useRuntime } from '../../../provider/runtime';
+import { FreeTimes } from './FreeTimes';
+import type { RequestDraft } from './useRequestForm';
+
+export function WhenStep({ draft }: { draft: RequestDraft }): ReactNode {
+  const { t } = useTranslation(['bookings', 'common']);
+  const format = useFormat();
+  const { currency } = useRuntime().settings;
+  const { services, service, schedule, city, now } = draft;
+  const { control } = draft.form;
+  const choice = useController({ control, name: 'serviceId' });
+  const day = useController({ control, name: 'day' });
+  const start = useController({ control, name: 'startMin' });
+  const end = useController({ control, name: 'endMin' });
+  const [startMin, endMin] = [start.field.value, end.field.value];
+  const today = dayIn(now, city.timeZone);
+  const [month, setMonth] = useState(day.field.value ?? today);
+  const minHours = service?.minHours ?? null;
+  const freeOn = (date: Day): Span[] =>
+    roomForGig({ schedule, minHours, now }, date, city.timeZone);
+
+  return (
+    <>
+      <Field label={t('request.service')}>
+        <ListGroup>
+          {services.map((each) => {
+            const price = format.price(each.rateCents, currency);
+            return (
+              <ChoiceRow
+                key={each.id}
+                title={each.title}
+                subtitle={
+                  each.minHours
+                    ? t('request.minHours', { hours: format.number(each.minHours) })
+                    : each.description
+                }
+                value={each.rateType === 'hourly' ? t('common:perHour', { price }) : price}
+                isChecked={each.id === service?.id}
+                onPress={() => choice.field.onChange(each.id)}
+              />
+            );
+          })}
+        </ListGroup>
+      </Field>
+      <Field
+        label={t('request.date')}
+        hint={day.field.value ? undefined : t('request.dateHint')}
+        error={day.fieldState.error && t('request.missing.day')}
+      >
+        <MonthGrid
+          month={month}
+          earliest={today}
+          onMonthChange={setMonth}
+          onPress={day.field.onChange}
+          lookOf={(date) => {
+            const isFree = freeOn(date).length > 0;
+            return {
+              isSelected: date === day.field.value,
+              isHighlighted: isFree,
+              isDisabled: !isFree,
+              note: t(isFree ? 'request.dayFree' : 'request.dayFull'),
+            };
+          }}
+        />
+      </Field>
+      {day.field.value !== null && (
+        <FreeTimes
+          day={day.field.value}
+          spans={freeOn(day.field.value)}
+          timeZone={city.timeZone}
+          minHours={minHours}
+          chosen={draft.timeRefusal ? null : draft.span}
+          onChoose={(from, to) => {
+            start.field.onChange(from);
+            end.field.onChange(to);
+          }}
+        />
+      )}
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <TimeField
+            label={t('request.start')}
+            value={startMin}
+            onChange={start.field.onChange}
+            error={start.fieldState.error && t('request.missing.start')}
+          />
+        </View>
+        <View className="flex-1">
+          <TimeField
+            label={t('request.end')}
+            value={endMin}
+            onChange={end.field.onChange}
+            error={end.fieldState.error && t('request.missing.end')}
+            hint={
+              startMin !== null && endMin !== null && endMin <= startMin
+                ? t('request.nextDay')
+                : undefined
+            }
+          />
+        </View>
+      </View>
+      {city.timeZone !== format.timeZone && (
+        <Text variant="caption">{t('request.zone', { city: city.name })}</Text>
+      )}
+    </>
+  );
+}
