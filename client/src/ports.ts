@@ -25,7 +25,21 @@ export interface PushService {
   onMessage(listener: (message: PushMessage) => void): () => void;
 }
 
+/** Where and how the app asks for an ID token that Firebase accepts. */
+export interface IdentityProvider {
+  name: 'google' | 'apple';
+  clientId: string;
+  redirectUri: string;
+  scopes: string[];
+  responseType: string;
+  extraParams: Record<string, string>;
+  authorizationEndpoint: string;
+  /** Given where the answer is a code to exchange for the token. */
+  tokenEndpoint?: string;
+}
+
 export interface Ports {
+  identityProviders: IdentityProvider[];
   media: MediaStore;
   push: PushService;
 }

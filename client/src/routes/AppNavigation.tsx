@@ -1,16 +1,22 @@
 import {
-  DefaultTheme,
+  getStateFromPath,
   NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { createURL } from 'expo-linking';
 import type { ComponentType, ReactNode } from 'react';
-import { useTheme } from '../components';
+import { toast } from '../components';
 import { useRuntime } from '../provider/runtime';
+import { OpenPathContext } from '../screens/notifications/openPath';
+import { useLanguageOnAccount } from '../services/account/language';
+import { usePushMessages } from '../services/notifications/push';
 import { routes } from './features';
 import { MainTabs } from './MainTabs';
+import { STACK_OPTIONS, useNavigationLook } from './navigationLook';
 
 const Stack = createStackNavigator();
 const TAB_NAMES = ['Discover', 'Events', 'Calendar', 'Inbox', 'Profile'];
@@ -25,37 +31,62 @@ const config = {
   screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(stacked) },
 } as LinkingOptions<ParamListBase>['config'];
 
-export function AppNavigation({ openingUrl }: { openingUrl: string | null }): ReactNode {
+function screenAt(path: string): { name: string; params?: object } | undefined {
+  const top = getStateFromPath(path, config)?.routes.at(-1);
+  return top?.state?.routes.at(-1) ?? top;
+}
+
+interface Props {
+  openingUrl: string | null;
+  startsWithVerification: boolean;
+}
+
+export function AppNavigation({ openingUrl, startsWithVerification }: Props): ReactNode {
   const { webUrl } = useRuntime().settings;
-  const { colors, scheme } = useTheme();
-  const theme = {
-    ...DefaultTheme,
-    dark: scheme === 'dark',
-    colors: {
-      primary: colors['accent-ink'],
-      background: colors.canvas,
-      card: colors.surface,
-      text: colors.ink,
-      border: colors.tint,
-      notification: colors.accent,
-    },
+  const navigation = useNavigationContainerRef<ParamListBase>();
+
+  const openPath = (path: string): void => {
+    const { name, params } = screenAt(path) ?? { name: 'Inbox' };
+    navigation.dispatch(
+      TAB_NAMES.includes(name)
+        ? StackActions.popTo('Tabs', { screen: name })
+        : StackActions.push(name, params),
+    );
   };
+  const isShowing = (path: string): boolean => {
+    const [current, target] = [navigation.getCurrentRoute(), screenAt(path)];
+    return (
+      current?.name === target?.name &&
+      JSON.stringify(current?.params) === JSON.stringify(target?.params)
+    );
+  };
+
+  useLanguageOnAccount();
+  usePushMessages(({ title, body, path, wasOpened }) => {
+    if (isShowing(path)) return;
+    if (wasOpened) openPath(path);
+    else toast.news(title, body, () => openPath(path));
+  });
+
   return (
-    <NavigationContainer<ParamListBase>
-      theme={theme}
-      documentTitle={{ enabled: false }}
-      linking={{
-        config,
-        prefixes: [createURL('/'), ...(webUrl ? [webUrl] : [])],
-        getInitialURL: () => openingUrl,
-      }}
-    >
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
-        <Stack.Screen name="Tabs" component={MainTabs} />
-        {stacked.map(([name, { screen }]) => (
-          <Stack.Screen key={name} name={name} component={screen} />
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>
+    <OpenPathContext value={openPath}>
+      <NavigationContainer<ParamListBase>
+        {...useNavigationLook()}
+        ref={navigation}
+        onReady={() => startsWithVerification && openPath('/verification')}
+        linking={{
+          config,
+          prefixes: [createURL('/'), ...(webUrl ? [webUrl] : [])],
+          getInitialURL: () => openingUrl,
+        }}
+      >
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="Tabs" component={MainTabs} />
+          {stacked.map(([name, { screen }]) => (
+            <Stack.Screen key={name} name={name} component={screen} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </OpenPathContext>
   );
 }

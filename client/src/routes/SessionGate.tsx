@@ -1,14 +1,19 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useLinkingURL } from 'expo-linking';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Loaded, Screen, toast } from '../components';
+import { Loaded, Screen, Skeleton, toast } from '../components';
 import { AccountContext } from '../provider/account';
-import { SignInFlow } from '../screens/account/SignInFlow';
-import { SignUpFlow } from '../screens/account/SignUpFlow';
-import { useSessionUid, useUserRecord } from '../services/account/session';
+import {
+  useQuickReconnect,
+  useSession,
+  useUserRecord,
+  type Session,
+} from '../services/account/session';
 import { createAccountCache } from '../services/core/accountCache';
 import { AppNavigation } from './AppNavigation';
+import { SignInNavigation } from './SignInNavigation';
+import { SignUpNavigation } from './SignUpNavigation';
+import { useOpeningUrl } from './useOpeningUrl';
 
 function Restored({ children }: PropsWithChildren): ReactNode {
   return useIsRestoring() ? null : children;
@@ -23,30 +28,51 @@ function AccountCache({ uid, children }: PropsWithChildren<{ uid: string | null 
   );
 }
 
-function SignedIn({ uid, openingUrl }: { uid: string; openingUrl: string | null }): ReactNode {
-  const user = useUserRecord(uid);
+function SignedIn({
+  session,
+  openingUrl,
+}: {
+  session: Session;
+  openingUrl: string | null;
+}): ReactNode {
+  const user = useUserRecord(session.uid);
+  const [verifiesNow, setVerifiesNow] = useState(false);
   if (user.data === undefined)
     return (
       <Screen header={null}>
-        <Loaded source={user}>{() => null}</Loaded>
+        <Loaded source={user} skeleton={<Skeleton className="pt-4" heights={[48, 240, 240]} />}>
+          {() => null}
+        </Loaded>
       </Screen>
     );
-  if (user.data === null) return <SignUpFlow />;
+  if (user.data === null)
+    return (
+      <SignUpNavigation
+        suggestedName={session.suggestedName}
+        onChooseVerification={setVerifiesNow}
+      />
+    );
   return (
     <AccountContext value={user.data}>
-      <AppNavigation openingUrl={openingUrl} />
+      <AppNavigation openingUrl={openingUrl} startsWithVerification={verifiesNow} />
     </AccountContext>
   );
 }
 
-/** Navigation mounts only after sign-in, so a link opened before it is followed then. */
+/** The app's own navigation mounts only after sign-in, so a link opened before it is followed then. */
 export function SessionGate(): ReactNode {
-  const uid = useSessionUid();
-  const openingUrl = useLinkingURL();
-  if (uid === undefined) return null;
+  const session = useSession();
+  const complete = session?.hasEmail ? session : null;
+  const openingUrl = useOpeningUrl(complete?.uid ?? null);
+  useQuickReconnect();
+  if (session === undefined) return null;
   return (
-    <AccountCache key={uid} uid={uid}>
-      {uid ? <SignedIn uid={uid} openingUrl={openingUrl} /> : <SignInFlow />}
+    <AccountCache key={session?.uid} uid={complete?.uid ?? null}>
+      {complete ? (
+        <SignedIn session={complete} openingUrl={openingUrl} />
+      ) : (
+        <SignInNavigation isAfterProvider={session !== null} />
+      )}
     </AccountCache>
   );
 }

@@ -1,7 +1,13 @@
+import { NotificationChoicesScreen } from '../../screens/notifications/NotificationChoicesScreen';
+import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
 import type { Routes } from '../Routes';
 
 export type NotificationsParams = {
   Notifications: undefined;
+  NotificationChoices: undefined;
 };
 
-export const notificationsRoutes: Routes<NotificationsParams> = {};
+export const notificationsRoutes: Routes<NotificationsParams> = {
+  Notifications: { path: 'notifications', screen: NotificationsScreen },
+  NotificationChoices: { path: 'settings/notifications', screen: NotificationChoicesScreen },
+};

@@ -1,23 +1,67 @@
 import type { User } from '@footlight/domain';
-import { onAuthStateChanged } from 'firebase/auth';
-import { doc } from 'firebase/firestore';
-import { useEffect, useState } from 'react';
+import { onlineManager } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { onAuthStateChanged, signOut } from 'firebase/auth';
+import { disableNetwork, doc, enableNetwork } from 'firebase/firestore';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useRuntime } from '../../provider/runtime';
 import { wipeCachesExcept } from '../core/accountCache';
 import { useCollections } from '../core/collections';
 import { useLiveDoc, type Live } from '../core/live';
 
-/** Undefined until the saved session has been read, and null when signed out. */
-export function useSessionUid(): string | null | undefined {
-  const { auth } = useRuntime().firebase;
-  const [uid, setUid] = useState<string | null>();
-  useEffect(() => onAuthStateChanged(auth, (session) => setUid(session?.uid ?? null)), [auth]);
-  useEffect(() => {
-    if (uid !== undefined) void wipeCachesExcept(uid);
-  }, [uid]);
-  return uid;
+export interface Session {
+  uid: string;
+  /** False after a provider that shares no address. */
+  hasEmail: boolean;
+  /** What a provider calls the person. */
+  suggestedName: string;
 }
 
+/** Undefined until the saved session has been read, and null when signed out. */
+export function useSession(): Session | null | undefined {
+  const { auth } = useRuntime().firebase;
+  const [session, setSession] = useState<Session | null>();
+  useEffect(
+    () =>
+      onAuthStateChanged(auth, (user) => {
+        setSession(
+          user && {
+            uid: user.uid,
+            hasEmail: user.emailVerified,
+            suggestedName: user.displayName ?? '',
+          },
+        );
+        void wipeCachesExcept(user?.uid ?? null);
+        if (!user) void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
+      }),
+    [auth],
+  );
+  return session;
+}
+
+export function useSignOut(): () => Promise<void> {
+  const { auth } = useRuntime().firebase;
+  return useCallback(() => signOut(auth), [auth]);
+}
+
+/** Null until sign-up is finished. Deleting the account signs out every device that has it open. */
 export function useUserRecord(uid: string): Live<User | null> {
-  return useLiveDoc(doc(useCollections()('users'), uid));
+  const user = useLiveDoc(doc(useCollections()('users'), uid));
+  const leave = useSignOut();
+  const hasExisted = useRef(false);
+  useEffect(() => {
+    if (user.data === null && hasExisted.current) void leave();
+    if (user.data) hasExisted.current = true;
+  }, [user.data, leave]);
+  return user;
+}
+
+/** Left alone, Firestore on a phone backs off for up to a minute after the network is back. */
+export function useQuickReconnect(): void {
+  const { db } = useRuntime().firebase;
+  useEffect(
+    () =>
+      onlineManager.subscribe((isOnline) => void (isOnline ? enableNetwork : disableNetwork)(db)),
+    [db],
+  );
 }

@@ -1,1 +1,0 @@
-export { SignInFlow as SignUpFlow } from './SignInFlow';

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { askToConfirm, ListGroup, ListRow } from '../../../components';
+import { useAccount } from '../../../provider/account';
+import { useSignOut } from '../../../services/account/session';
+import { useAppNavigation } from '../../navigation';
+import { LocationRow } from '../settings/LocationRow';
+import { AppearanceRow, LanguageRow } from '../settings/PreferenceRows';
+
+export function SettingsMenu(): ReactNode {
+  const { t } = useTranslation(['account', 'notifications']);
+  const { navigate } = useAppNavigation();
+  const { email, verification } = useAccount();
+  const signOut = useSignOut();
+  const confirmSignOut = async (): Promise<void> => {
+    const question = {
+      title: t('signOut.title'),
+      body: t('signOut.body'),
+      confirmLabel: t('signOut.action'),
+    };
+    if (await askToConfirm(question)) await signOut();
+  };
+  return (
+    <>
+      <ListGroup title={t('settings.title')}>
+        <AppearanceRow />
+        <LanguageRow />
+        <LocationRow />
+        <ListRow
+          icon="bell"
+          title={t('notifications:choices.title')}
+          onPress={() => navigate('NotificationChoices')}
+        />
+        <ListRow
+          icon="calendar-export"
+          title={t('settings.calendar')}
+          onPress={() => navigate('CalendarExport')}
+        />
+        <ListRow
+          icon="account-cancel"
+          title={t('settings.blocked')}
+          onPress={() => navigate('BlockedPeople')}
+        />
+      </ListGroup>
+      <ListGroup title={t('settings.help')}>
+        <ListRow
+          icon="face-agent"
+          title={t('settings.support')}
+          onPress={() => navigate('Support')}
+        />
+        <ListRow
+          icon="file-document"
+          title={t('terms.title')}
+          onPress={() => navigate('Legal', { document: 'terms' })}
+        />
+        <ListRow
+          icon="shield-lock"
+          title={t('privacy.title')}
+          onPress={() => navigate('Legal', { document: 'privacy' })}
+        />
+        <ListRow
+          icon="scale-balance"
+          title={t('licences.title')}
+          onPress={() => navigate('Licences')}
+        />
+      </ListGroup>
+      <ListGroup title={t('settings.account')}>
+        <ListRow
+          icon="check-decagram"
+          title={t('verification.title')}
+          value={t(`verification.${verification}`)}
+          onPress={() => navigate('Verification')}
+        />
+        <ListRow
+          icon="logout"
+          title={t('signOut.action')}
+          subtitle={email}
+          onPress={confirmSignOut}
+        />
+        <ListRow
+          icon="delete"
+          tone="accent-ink"
+          title={t('deletion.title')}
+          onPress={() => navigate('DeleteAccount')}
+        />
+      </ListGroup>
+    </>
+  );
+}
