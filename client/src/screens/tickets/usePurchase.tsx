@@ -11,7 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, Loaded, Skeleton, Text } from '../../components';
 import { useFormat } from '../../locales/format';
 import { useNow } from '../../provider/now';
-import { usePendingOrder, useTiersOnSale } from '../../services/tickets/orders';
+import { useEventTiers } from '../../services/events/events';
+import { usePendingOrder } from '../../services/tickets/orders';
 import { OwnSeats } from './OwnSeats';
 import { TierCard } from './TierCard';
 import { useBuy } from './useBuy';
@@ -21,7 +22,7 @@ export function usePurchase(event: LiveEvent): { tiers: ReactNode; footer: React
   const { t } = useTranslation('tickets');
   const format = useFormat();
   const now = useNow(5000);
-  const source = useTiersOnSale(event.id);
+  const source = useEventTiers(event.id);
   const pending = usePendingOrder(event.id);
   const buying = useBuy('push');
   const [choice, setChoice] = useState<{ tierId: string; qty: number }>();
@@ -44,6 +45,7 @@ export function usePurchase(event: LiveEvent): { tiers: ReactNode; footer: React
 
   const tiers = (
     <>
+      <Text variant="section">{t('buy.heading')}</Text>
       <OwnSeats eventId={event.id} hold={pending && isHoldLive(pending, now) ? pending : null} />
       <Loaded source={source} skeleton={<Skeleton heights={[72, 72]} />}>
         {() =>

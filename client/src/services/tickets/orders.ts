@@ -1,11 +1,15 @@
-import type { Order, TicketTier } from '@footlight/domain';
+import type { Order } from '@footlight/domain';
 import { doc, limit, query, where } from 'firebase/firestore';
 import { useAccount } from '../../provider/account';
 import { useCollections } from '../core/collections';
 import { useLiveDoc, useLiveList, type Live } from '../core/live';
 
-export function useOrder(orderId: string): Live<Order | null> {
-  return useLiveDoc(doc(useCollections()('orders'), encodeURIComponent(orderId)));
+/** Never saved: after a restart, an old copy would ask for a payment that has since been made. */
+export function useOrder(orderId: string | null): Live<Order | null> {
+  const orders = useCollections()('orders');
+  return useLiveDoc(orderId ? doc(orders, encodeURIComponent(orderId)) : null, {
+    keepOffline: false,
+  });
 }
 
 /** The order with which the person holds seats for an event, if there is one. */
@@ -18,12 +22,4 @@ export function usePendingOrder(eventId: string): Order | undefined {
     limit(1),
   );
   return useLiveList(['pendingOrder', eventId], pending, { keepOffline: false }).data?.[0];
-}
-
-export function useTiersOnSale(eventId: string): Live<TicketTier[]> {
-  const tiers = useCollections()('ticketTiers');
-  return useLiveList(
-    ['tiersOnSale', eventId],
-    query(tiers, where('eventId', '==', eventId), limit(20)),
-  );
 }

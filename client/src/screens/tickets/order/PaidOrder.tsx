@@ -1,0 +1,55 @@
+import { MINUTE, type Order } from '@footlight/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, ListRow, Notice, Screen, Text } from '../../../components';
+import { useHeldTickets } from '../../../services/tickets/heldTickets';
+import { useAppNavigation } from '../../navigation';
+import { useShare } from '../../useShare';
+import { Celebration } from './Celebration';
+import { OrderSummary } from './OrderSummary';
+
+const FRESH_FOR = 15 * MINUTE;
+
+export function PaidOrder({ order }: { order: Order }): ReactNode {
+  const { t } = useTranslation('tickets');
+  const navigation = useAppNavigation();
+  const share = useShare();
+  // Saves the new tickets on the device now, in case they are first opened without a signal.
+  useHeldTickets();
+  const [isFresh] = useState(() => Date.now() - (order.paidAt?.getTime() ?? 0) < FRESH_FOR);
+  const { eventId } = order;
+  const count = order.qty - order.refundedQty;
+
+  const footer = (
+    <Button
+      icon="qrcode"
+      label={t('order.show', { count })}
+      onPress={() => navigation.replace('EventTickets', { eventId })}
+    />
+  );
+  return (
+    <Screen title={t('order.title')} footer={footer}>
+      {isFresh ? (
+        <View className="items-center gap-1 pb-2">
+          <Celebration />
+          <Text role="heading" variant="hero" className="text-center">
+            {t('order.going')}
+          </Text>
+          <Text tone="muted" className="max-w-[280px] text-center">
+            {t('order.ready', { count })}
+          </Text>
+        </View>
+      ) : (
+        <Notice icon="check-circle" tone="good" title={t('order.confirmed')} />
+      )}
+      <OrderSummary order={order}>
+        <ListRow
+          icon="account-multiple-plus"
+          title={t('order.invite')}
+          onPress={() => void share(order.event.title, `/events/${eventId}`)}
+        />
+      </OrderSummary>
+    </Screen>
+  );
+}
