@@ -9,17 +9,18 @@ import { useAppNavigation } from '../navigation';
 import { BundleCard } from './BundleCard';
 
 const PERIODS = ['upcoming', 'past'] as const;
+type Period = (typeof PERIODS)[number];
 
 export function MyTicketsScreen(): ReactNode {
   const { t } = useTranslation('tickets');
   const navigation = useAppNavigation();
   const now = useNow();
   const held = useHeldTickets();
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
+  const [period, setPeriod] = useState<Period>('upcoming');
   return (
     <Screen title={t('mine.title')} offlineText={t('mine.offline')} scrolls={false}>
       <View className="px-4 pb-2">
-        <Segments
+        <Segments<Period>
           options={PERIODS.map((value) => ({ value, label: t(`mine.${value}`) }))}
           value={period}
           onChange={setPeriod}
@@ -49,7 +50,7 @@ export function MyTicketsScreen(): ReactNode {
                 <Button
                   needsNetwork
                   look="link"
-                  label={t('common:showMore')}
+                  label={t('showMore', { ns: 'common' })}
                   onPress={held.loadMore}
                 />
               ) : null
