@@ -3,7 +3,7 @@ export const MESSAGES_PER_MINUTE = 30;
 export const MAX_BLOCKED = 500;
 
 export interface Participant {
-  /** Null once the account is deleted. */
+  /** Null for a deleted account. */
   name: string | null;
   pictureKey: string | null;
 }

@@ -1,5 +1,57 @@
-import { refusalsOf, type Actions } from '../core';
+import { z } from 'zod';
+import type { User } from '../account/records';
+import type { Booking } from '../bookings/records';
+import { draftMessageSchema } from '../chat/actions';
+import type { Conversation, Message } from '../chat/records';
+import { action, idSchema, refusalsOf, type Actions } from '../core';
+import type { Order } from '../tickets/records';
+import { MAX_REPORT_NOTE, REPORT_REASONS, REPORT_TARGETS } from './records';
 
-export const supportActions = {} satisfies Actions;
+export interface Evidence {
+  people: Conversation['people'];
+  /** Oldest first. */
+  messages: Message[];
+}
 
-export const supportRefusal = refusalsOf('support', []);
+export interface Findings {
+  user: Pick<
+    User,
+    'id' | 'displayName' | 'email' | 'avatarKey' | 'roles' | 'verification' | 'createdAt'
+  > | null;
+  bookings: Booking[];
+  orders: Order[];
+}
+
+const conversation = z.object({ conversationId: idSchema });
+
+export const supportActions = {
+  ask: action()(
+    draftMessageSchema.extend({ bookingId: idSchema.optional(), orderId: idSchema.optional() }),
+  ),
+  take: action()(conversation),
+  reply: action()(draftMessageSchema.extend(conversation.shape)),
+  close: action()(conversation),
+  report: action()(
+    z.object({
+      targetType: z.enum(REPORT_TARGETS),
+      targetId: idSchema,
+      conversationId: idSchema.optional(),
+      reason: z.enum(REPORT_REASONS),
+      note: z.string().trim().max(MAX_REPORT_NOTE),
+    }),
+  ),
+  decideReport: action()(z.object({ reportId: idSchema, outcome: z.enum(['kept', 'removed']) })),
+  readEvidence: action<Evidence>()(
+    z.object({ reportId: idSchema.optional(), bookingId: idSchema.optional() }),
+  ),
+  lookUp: action<Findings>()(z.object({ text: z.string().trim().min(1).max(320) })),
+} satisfies Actions;
+
+export const supportRefusal = refusalsOf('support', [
+  'ownCase',
+  'takenBy',
+  'alreadyKept',
+  'alreadyRemoved',
+  'tooManyReports',
+  'ownContent',
+]);

@@ -23,6 +23,8 @@ export interface Report {
   status: 'open' | 'closed';
   outcome: 'kept' | 'removed' | null;
   decidedBy: string | null;
+  /** Decided, but not carried out yet. */
+  isTakedownDue: boolean;
   createdAt: Date;
 }
 

@@ -1,3 +1,7 @@
+import { BlockedPeopleScreen } from '../../screens/chat/BlockedPeopleScreen';
+import { ChatScreen } from '../../screens/chat/ChatScreen';
+import { InboxScreen } from '../../screens/chat/InboxScreen';
+import { StartChatScreen } from '../../screens/chat/StartChatScreen';
 import type { Routes } from '../Routes';
 
 export type ChatParams = {
@@ -7,4 +11,9 @@ export type ChatParams = {
   BlockedPeople: undefined;
 };
 
-export const chatRoutes: Routes<ChatParams> = {};
+export const chatRoutes: Routes<ChatParams> = {
+  BlockedPeople: { path: 'blocked', screen: BlockedPeopleScreen },
+  Chat: { path: 'chats/:conversationId', screen: ChatScreen },
+  Inbox: { path: 'inbox', screen: InboxScreen },
+  StartChat: { path: 'new-chat', screen: StartChatScreen },
+};

@@ -1,3 +1,6 @@
+import { ReportScreen } from '../../screens/support/ReportScreen';
+import { SupportInboxScreen } from '../../screens/support/SupportDesk';
+import { SupportScreen } from '../../screens/support/SupportScreen';
 import type { Routes } from '../Routes';
 
 export type SupportParams = {
@@ -10,4 +13,8 @@ export type SupportParams = {
   };
 };
 
-export const supportRoutes: Routes<SupportParams> = {};
+export const supportRoutes: Routes<SupportParams> = {
+  Report: { path: 'report/:targetType/:targetId', screen: ReportScreen },
+  SupportInbox: { path: 'support-inbox', screen: SupportInboxScreen },
+  Support: { path: 'support', screen: SupportScreen },
+};

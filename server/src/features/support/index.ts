@@ -1,3 +1,21 @@
 import type { Feature } from '../../core/feature';
+import { closeChat, replyToChat, takeChat } from './answerSupport';
+import { askSupport } from './askSupport';
+import { decideReport, finishTakedowns } from './decideReport';
+import { fileReport } from './fileReport';
+import { lookUp } from './lookUp';
+import { readEvidence } from './readEvidence';
 
-export const support: Feature<'support'> = { handlers: {} };
+export const support: Feature<'support'> = {
+  handlers: {
+    ask: askSupport,
+    take: takeChat,
+    reply: replyToChat,
+    close: closeChat,
+    report: fileReport,
+    decideReport,
+    readEvidence,
+    lookUp,
+  },
+  jobs: { finishTakedowns },
+};

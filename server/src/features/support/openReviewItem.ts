@@ -23,6 +23,7 @@ export function openReviewItem(
     status: 'open',
     outcome: null,
     decidedBy: null,
+    isTakedownDue: false,
     createdAt: context.now(),
   });
 }

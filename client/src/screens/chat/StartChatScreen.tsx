@@ -1,0 +1,19 @@
+import { useEffect, type ReactNode } from 'react';
+import { Loaded, Screen } from '../../components';
+import { useAnswer } from '../../services/core/actions';
+import { useAppNavigation, type ScreenProps } from '../navigation';
+
+/** Finds or opens the conversation with an act or about a booking, then gives way to it. */
+export function StartChatScreen({ route }: ScreenProps<'StartChat'>): ReactNode {
+  const navigation = useAppNavigation();
+  const opened = useAnswer('chat', 'open', { ...route.params });
+  const conversationId = opened.data?.conversationId;
+  useEffect(() => {
+    if (conversationId) navigation.replace('Chat', { conversationId });
+  }, [conversationId, navigation]);
+  return (
+    <Screen>
+      <Loaded source={opened}>{() => null}</Loaded>
+    </Screen>
+  );
+}

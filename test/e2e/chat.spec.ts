@@ -1,0 +1,95 @@
+import { after, DAY, HOUR } from '@footlight/domain';
+import { addAct } from '../../dev/world/acts';
+import { addBooking } from '../../dev/world/bookings';
+import { addPerson, addVerified } from '../../dev/world/people';
+import { expect, test } from '../support/browser';
+
+const composer = (page) => page.getByRole('textbox', { name: 'Message' });
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+async function send(page, text) {
+  await composer(page).fill(text);
+  await button(page, 'Send').click();
+}
+
+test(
+  'contacts are masked until payment, and blocking stops messages',
+  { tag: '@trust' },
+  async ({ world, open }) => {
+    const [member, act] = await Promise.all([
+      addPerson(world, { displayName: 'Rosa Quill' }),
+      addAct(world, { stageName: 'Chatty Mike', categories: ['mc'] }),
+    ]);
+    const rosa = await open(member.id, `/acts/${act.id}`);
+    await button(rosa, 'Message').click();
+    await send(rosa, '212-555-0142 or act@example.com');
+    await expect(button(rosa, '••• or •••')).toBeVisible();
+    await expect(rosa.getByText('hidden until a booking is paid')).toBeVisible();
+
+    const mike = await open(act.id, '/inbox');
+    await expect(mike.getByRole('tab', { name: 'Inbox, 1 unread' })).toBeVisible();
+    await mike.getByRole('button', { name: /Rosa Quill/ }).click();
+    const startAt = after(world.now(), 20 * DAY);
+    startAt.setUTCHours(18, 0, 0, 0);
+    await addBooking(world, {
+      customerId: member.id,
+      act,
+      startAt,
+      endAt: after(startAt, 2 * HOUR),
+      state: 'paid',
+    });
+
+    await mike.route('**/us-central1/chat', (route) =>
+      route.request().postData()?.includes('"send"') ? route.abort() : route.fallback(),
+    );
+    await send(mike, 'Call 212-555-0199');
+    await expect(mike.getByText('Not sent. Tap to retry.')).toBeVisible();
+    await mike.unrouteAll();
+    await button(mike, 'Call 212-555-0199').click();
+    await expect(button(rosa, 'Call 212-555-0199')).toBeVisible();
+    await expect(rosa.getByRole('button', { name: /Club set/ })).toBeVisible();
+
+    const chooser = rosa.waitForEvent('filechooser');
+    await button(rosa, 'Add a photo').click();
+    await (await chooser).setFiles('client/assets/icon.png');
+    await button(rosa, 'Send').click();
+    await expect(mike.getByRole('img', { name: 'Photo' })).toHaveJSProperty('naturalWidth', 1024);
+
+    await button(mike, 'Block Rosa Quill').click();
+    await button(mike, 'Block').click();
+    await expect(mike.getByText('You blocked Rosa Quill')).toBeVisible();
+    await send(rosa, 'Are you there?');
+    await expect(rosa.getByText("This person isn't taking messages from you.")).toBeVisible();
+    await expect(composer(rosa)).toHaveValue('Are you there?');
+    await button(mike, 'Unblock').click();
+    await expect(composer(mike)).toBeVisible();
+    await button(rosa, 'Send').click();
+    await expect(button(mike, 'Are you there?')).toBeVisible();
+  },
+);
+
+test(
+  'a question to support is answered from the console',
+  { tag: '@trust' },
+  async ({ world, open }) => {
+    const [member, admin] = await Promise.all([
+      addPerson(world, { displayName: 'Ivo Marsh' }),
+      addVerified(world, 'admin', { displayName: 'Greta Holm' }),
+    ]);
+    const ivo = await open(member.id, '/support');
+    await send(ivo, 'Ring me on 212-555-0142');
+    await expect(ivo.getByText('No agent has picked it up yet')).toBeVisible();
+
+    const greta = await open(admin.id, '/admin?section=support', {
+      viewport: { width: 1280, height: 800 },
+    });
+    await greta.getByRole('button', { name: /Ivo Marsh/ }).click();
+    await expect(button(greta, 'Ring me on 212-555-0142')).toBeVisible();
+    await button(greta, 'Take').click();
+    await expect(ivo.getByText('Greta is looking at your message.')).toBeVisible();
+    await send(greta, 'Happy to help.');
+    await expect(button(ivo, 'Happy to help.')).toBeVisible();
+    await button(greta, 'Close chat').click();
+    await expect(ivo.getByText('This chat is closed.')).toBeVisible();
+  },
+);

@@ -1,0 +1,39 @@
+import { LOGINS } from '../../dev/logins';
+import { expect, test } from '../support/browser';
+import { capture } from './capture';
+
+test('chat and support', async ({ open }) => {
+  const page = await open(LOGINS.member.id, '/inbox');
+  const nova = page.getByRole('button', { name: /Nova Reyes/ });
+  await expect(nova).toBeVisible();
+  await capture(page, 'inbox');
+  await nova.click();
+  await expect(page.getByText('two tops')).toBeVisible();
+  await capture(page, 'chat');
+  await page.getByRole('button', { name: 'Report' }).click();
+  await page.getByRole('radio', { name: 'Scam or fraud' }).click();
+  await capture(page, 'report');
+  await page.goto('/support');
+  await expect(page.getByText('has answered')).toBeVisible();
+  await capture(page, 'support');
+  await page.goto('/blocked');
+  await expect(page.getByText('Nobody is blocked')).toBeVisible();
+  await capture(page, 'blocked-people');
+});
+
+test('the support desk', async ({ open }) => {
+  const page = await open(LOGINS.admin.id, '/support-inbox');
+  await page.getByRole('button', { name: /Juno Vale/ }).click();
+  await capture(page, 'support-inbox');
+  await page.setViewportSize({ width: 1280, height: 800 });
+  for (const [section, text] of [
+    ['overview', 'Overview'],
+    ['support', 'Juno Vale'],
+    ['reports', 'Asks for payment'],
+    [`lookUp&id=${LOGINS.member.id}`, 'Joined'],
+  ]) {
+    await page.goto(`/admin?section=${section}`);
+    await page.getByText(text).filter({ visible: true }).first().click();
+    await capture(page, `console-${section.split('&')[0]}`);
+  }
+});
