@@ -6,7 +6,7 @@ import { Tappable } from './Tappable';
 interface Props<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Segments<Value extends string>({

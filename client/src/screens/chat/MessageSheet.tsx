@@ -2,7 +2,7 @@ import type { Message } from '@footlight/domain';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Picture, toast, type IconName } from '../../components';
+import { Button, Picture, Sheet, toast, type IconName } from '../../components';
 
 interface Props {
   message: Message;
