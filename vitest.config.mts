@@ -8,7 +8,7 @@ export default defineConfig({
           name: 'unit',
           include: [
             '{domain,server,client,dev,scripts}/**/*.test.ts',
-            'test/{contracts,locales}/**/*.test.ts',
+            'test/{contracts,locales,support}/**/*.test.ts',
           ],
         },
       },
@@ -17,6 +17,7 @@ export default defineConfig({
           name: 'server',
           include: ['test/{rules,integration,races}/**/*.test.ts'],
           globalSetup: 'test/support/startEmulators.ts',
+          setupFiles: 'test/support/watchQueries.ts',
           testTimeout: 90_000,
           hookTimeout: 90_000,
         },

@@ -16,7 +16,10 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: asset('icon.png'),
-  ios: { bundleIdentifier: appId, associatedDomains: webHost ? [`applinks:${webHost}`] : [] },
+  ios: {
+    bundleIdentifier: appId,
+    associatedDomains: webHost ? [`applinks:${webHost}`, `webcredentials:${webHost}`] : [],
+  },
   android: {
     package: appId,
     adaptiveIcon: { foregroundImage: asset('mark.png'), backgroundColor: palettes.light.accent },

@@ -5,6 +5,7 @@ import {
   type ActionOutput,
   type FeatureName,
 } from '@footlight/domain';
+import { AsyncLocalStorage } from 'node:async_hooks';
 import { randomUUID } from 'node:crypto';
 import { fromRoot } from '../../scripts/root';
 import { createContext, type Context, type ContextOptions } from '../../server/src/core/context';
@@ -33,6 +34,9 @@ export interface World extends Context {
   sweep(): Promise<void>;
 }
 
+/** Names the action that is running, so that its reads can be told from a test's own. */
+export const productWork = new AsyncLocalStorage<string>();
+
 export function createWorld(options: ContextOptions & { ports: StandIns }): World {
   let stoppedAt: Date | null = null;
   const context = createContext({ ...options, clock: { now: () => stoppedAt ?? new Date() } });
@@ -40,7 +44,12 @@ export function createWorld(options: ContextOptions & { ports: StandIns }): Worl
     ...context,
     standIns: options.ports,
     call: (uid, feature, action, input) =>
-      dispatch(context, { uid, feature, action, input }) as never,
+      productWork.run(`${feature}.${action}`, dispatch, context, {
+        uid,
+        feature,
+        action,
+        input,
+      }) as never,
     setNow: (instant) => void (stoppedAt = instant === null ? null : new Date(instant)),
     advance: (milliseconds) => void (stoppedAt = after(context.now(), milliseconds)),
     at(instant) {
@@ -48,7 +57,7 @@ export function createWorld(options: ContextOptions & { ports: StandIns }): Worl
       then.setNow(instant);
       return then;
     },
-    sweep: () => sweep(context),
+    sweep: () => productWork.run('sweep', sweep, context),
   };
 }
 

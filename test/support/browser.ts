@@ -1,8 +1,16 @@
 import { test as base } from '@playwright/test';
 import { joinRunningWorld } from '../../dev/world/world';
+import { faultsOfQuery } from './queryFaults';
 import { testStack } from './testStack';
 
 export { expect } from '@playwright/test';
+
+function queriesSentIn(request) {
+  if (!request.url().includes('Firestore/Listen')) return [];
+  return [...new URLSearchParams(request.postData() ?? '')]
+    .filter(([name]) => name.endsWith('___data__'))
+    .flatMap(([, message]) => JSON.parse(message).addTarget?.query?.structuredQuery ?? []);
+}
 
 /**
  * `world` builds data behind the running app. `open(uid, path, contextOptions)` gives that person a
@@ -13,7 +21,7 @@ export const test = base.extend({
   world: [({}, use) => use(joinRunningWorld(testStack)), { scope: 'worker' }],
   open: async ({ browser }, use) => {
     const devices = [];
-    const crashes = [];
+    const faults = [];
     await use(async (uid, path = '/', options = {}) => {
       const device = await browser.newContext({ reducedMotion: 'reduce', ...options });
       devices.push(device);
@@ -22,11 +30,14 @@ export const test = base.extend({
         (route) => route.abort(),
       );
       const page = await device.newPage();
-      page.on('pageerror', (error) => crashes.push(error.stack ?? error.message));
+      page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
+      page.on('request', (request) =>
+        faults.push(...queriesSentIn(request).flatMap(faultsOfQuery)),
+      );
       await page.goto(uid ? `${path}#as=${uid}` : path);
       return page;
     });
-    base.expect.soft(crashes).toEqual([]);
+    base.expect.soft(faults).toEqual([]);
     await Promise.all(devices.map((device) => device.close()));
   },
 });

@@ -14,6 +14,18 @@ const CACHE_VERSION = '1';
 // Android can't read back an AsyncStorage value of 2 MB or more.
 const MAX_CHARACTERS = 900_000;
 
+// Saving is throttled, so a last write can arrive after its account has signed out.
+let signedInUid: string | null = null;
+
+function storageOf(uid: string): Pick<typeof AsyncStorage, 'getItem' | 'setItem' | 'removeItem'> {
+  return {
+    getItem: (key) => AsyncStorage.getItem(key),
+    removeItem: (key) => AsyncStorage.removeItem(key),
+    setItem: async (key, value) =>
+      signedInUid === uid ? AsyncStorage.setItem(key, value) : undefined,
+  };
+}
+
 function serialize(cache: PersistedClient): string {
   const text = JSON.stringify(packDates(cache));
   if (text.length > MAX_CHARACTERS) throw new RangeError('The offline cache is full');
@@ -38,7 +50,7 @@ export function createAccountCache(
     }),
   });
   const persister = createAsyncStoragePersister({
-    storage: uid ? AsyncStorage : null,
+    storage: uid ? storageOf(uid) : null,
     key: `${PREFIX}${uid}`,
     serialize,
     deserialize: (text) => unpackDates(JSON.parse(text)) as PersistedClient,
@@ -59,6 +71,7 @@ export function createAccountCache(
 }
 
 export async function wipeCachesExcept(uid: string | null): Promise<void> {
+  signedInUid = uid;
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(
     keys.filter((key) => key.startsWith(PREFIX) && !key.startsWith(`${PREFIX}${uid}`)),
