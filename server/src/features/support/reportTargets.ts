@@ -15,7 +15,7 @@ interface Reportable {
     target: Target,
   ): Promise<Pick<Report, 'subjectId' | 'excerpt' | 'pictureKey'> | null>;
   /** Safe to run twice. */
-  takeDown(context: Context, target: Target): Promise<void>;
+  takeDown(context: Context, target: Target): Promise<unknown>;
 }
 
 const message: Reportable = {
