@@ -8,7 +8,12 @@ export function weeklyWindow(weekday: number, from: number, until: number): Week
   return { weekday, startMin: from, endMin: until > from ? until : until + 1440 };
 }
 
-export function daysToBlock(first: Day, last: Day, today: Day): Day[] {
+export interface DayRange {
+  first: Day;
+  last: Day;
+}
+
+export function daysToBlock({ first, last }: DayRange, today: Day): Day[] {
   const { blockedDaysAhead, blockedDaysAtOnce } = ACT_LIMITS;
   const length = (Date.parse(last) - Date.parse(first)) / DAY + 1;
   if (first < today || last > shiftDay(today, blockedDaysAhead))
@@ -17,9 +22,7 @@ export function daysToBlock(first: Day, last: Day, today: Day): Day[] {
   return Array.from({ length }, (_, index) => shiftDay(first, index));
 }
 
-export interface BlockedRange {
-  first: Day;
-  last: Day;
+export interface BlockedRange extends DayRange {
   reason: string | null;
   ids: string[];
 }

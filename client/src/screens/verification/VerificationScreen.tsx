@@ -1,0 +1,164 @@
+import type { VerificationSubmission } from '@footlight/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  askToConfirm,
+  Button,
+  Card,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  Loaded,
+  Notice,
+  Screen,
+  Skeleton,
+  Text,
+} from '../../components';
+import { useFormat } from '../../locales/format';
+import { useAccount } from '../../provider/account';
+import { useAction } from '../../services/core/actions';
+import { useOwnSubmission } from '../../services/verification/submissions';
+import { useAppNavigation } from '../navigation';
+
+const LOOKS = {
+  none: { icon: 'card-account-details-outline', tone: 'trust' },
+  pending: { icon: 'clock-outline', tone: 'warn' },
+  verified: { icon: 'check-decagram', tone: 'trust' },
+  rejected: { icon: 'alert-circle-outline', tone: 'accent-ink' },
+  revoked: { icon: 'shield-off-outline', tone: 'accent-ink' },
+} as const;
+
+const CHECKS = [
+  { name: 'details', icon: 'form-textbox' },
+  { name: 'id', icon: 'card-account-details-outline' },
+  { name: 'selfie', icon: 'face-recognition' },
+] as const;
+
+function Details({ submission }: { submission?: VerificationSubmission }): ReactNode {
+  const { t } = useTranslation('verification');
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const { verification } = useAccount();
+  if (verification === 'none')
+    return (
+      <ListGroup title={t('needed')}>
+        {CHECKS.map(({ name, icon }) => (
+          <ListRow key={name} icon={icon} title={t(`checks.${name}.needed`)} />
+        ))}
+      </ListGroup>
+    );
+  if (verification === 'verified')
+    return (
+      <ListGroup title={t('checked')}>
+        {CHECKS.map(({ name, icon }) => (
+          <ListRow key={name} icon={icon} title={t(`checks.${name}.checked`)} />
+        ))}
+      </ListGroup>
+    );
+  if (verification === 'pending')
+    return (
+      submission && (
+        <ListGroup>
+          <ListRow
+            icon="form-textbox"
+            title={submission.legalName}
+            subtitle={format.day(submission.dob, { dateStyle: 'long' })}
+          />
+          <ListRow
+            icon="send-check-outline"
+            title={t('photosSent')}
+            subtitle={format.dateTime(submission.createdAt)}
+          />
+        </ListGroup>
+      )
+    );
+  return (
+    <>
+      {submission && (
+        <Card>
+          <Text variant="label" tone="accent-ink">
+            {t('reasonGiven')}
+          </Text>
+          <Text>{submission.reason}</Text>
+        </Card>
+      )}
+      <ListGroup>
+        <ListRow
+          icon="face-agent"
+          title={t('askSupport')}
+          onPress={() => navigation.navigate('Support')}
+        />
+      </ListGroup>
+    </>
+  );
+}
+
+function NextStep(): ReactNode {
+  const { t } = useTranslation(['verification', 'common']);
+  const navigation = useAppNavigation();
+  const { verification } = useAccount();
+  const withdraw = useAction('verification', 'withdraw');
+  const askToWithdraw = async (): Promise<void> => {
+    if (
+      await askToConfirm({
+        title: t('withdraw.title'),
+        body: t('withdraw.body'),
+        confirmLabel: t('withdraw.confirm'),
+      })
+    )
+      withdraw.mutate({});
+  };
+  if (verification === 'none' || verification === 'rejected')
+    return (
+      <Button
+        needsNetwork
+        label={t(verification === 'none' ? 'start' : 'tryAgain')}
+        onPress={() => navigation.navigate('IdentityForm')}
+      />
+    );
+  return (
+    <View className="flex-row items-start gap-2">
+      {verification === 'pending' && (
+        <Button
+          needsNetwork
+          look="danger"
+          className="flex-1"
+          label={t('withdraw.action')}
+          isBusy={withdraw.isPending}
+          onPress={askToWithdraw}
+        />
+      )}
+      <Button className="flex-1" label={t('common:done')} onPress={navigation.goBack} />
+    </View>
+  );
+}
+
+export function VerificationScreen(): ReactNode {
+  const { t } = useTranslation('verification');
+  const format = useFormat();
+  const { verification, verifiedAt } = useAccount();
+  const latest = useOwnSubmission();
+  const status = latest.data?.[0]?.isRevoked ? 'revoked' : verification;
+  const date = verifiedAt && format.date(verifiedAt, undefined, { dateStyle: 'long' });
+  return (
+    <Screen title={t('title')} footer={<NextStep />}>
+      <View className="-my-4">
+        <EmptyState
+          {...LOOKS[status]}
+          title={t(`status.${status}.title`)}
+          body={t(`status.${status}.body`, { date })}
+        />
+      </View>
+      <Loaded source={latest} skeleton={<Skeleton heights={[130]} />}>
+        {([submission]) => <Details submission={submission} />}
+      </Loaded>
+      <Notice
+        icon="lock"
+        text={t(
+          verification === 'none' || verification === 'pending' ? 'privacy' : 'imagesDeleted',
+        )}
+      />
+    </Screen>
+  );
+}
