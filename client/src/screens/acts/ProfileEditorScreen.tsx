@@ -41,7 +41,7 @@ function ProfileForm({ act }: { act?: EntertainerProfile }): ReactNode {
   const account = useAccount();
   const call = useCall();
   const saveDetails = useSaveDetails({ showsOwnError: true });
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm<z.output<typeof formSchema>>({
     resolver: zodResolver(formSchema),
     defaultValues: {
       stageName: act?.stageName ?? '',

@@ -1,15 +1,10 @@
 import { commonRefusal, mediaKey, type MediaKeyParts, type Refusal } from '@footlight/domain';
 import { randomUUID } from 'expo-crypto';
-import { CameraType } from 'expo-image-picker';
 import { useState } from 'react';
 import { requirePort, useRuntime } from '../../provider/runtime';
 import { useWrite } from '../../services/core/actions';
 import { PHOTO_PIXELS, shrinkPhoto } from '../../services/media/photos';
 import { pickMedia, type MediaSource } from './pickMedia';
-
-interface Options extends Pick<MediaKeyParts, 'audience' | 'conversationId'> {
-  isSelfie?: boolean;
-}
 
 export interface PhotoUpload {
   /** The stored photo's key. Null when nothing was chosen, or when `error` says what went wrong. */
@@ -19,7 +14,9 @@ export interface PhotoUpload {
   error: Refusal | null;
 }
 
-export function usePhotoUpload({ isSelfie, ...scope }: Options): PhotoUpload {
+export function usePhotoUpload(
+  scope: Pick<MediaKeyParts, 'audience' | 'conversationId'>,
+): PhotoUpload {
   const runtime = useRuntime();
   const [progress, setProgress] = useState<number | null>(null);
   const { mutateAsync, error } = useWrite(
@@ -27,10 +24,7 @@ export function usePhotoUpload({ isSelfie, ...scope }: Options): PhotoUpload {
       const store = requirePort(runtime, 'media');
       const ownerId = runtime.firebase.auth.currentUser?.uid;
       if (!ownerId) throw commonRefusal('signedOut');
-      const [photo] = await pickMedia(source, {
-        mediaTypes: ['images'],
-        cameraType: isSelfie ? CameraType.front : CameraType.back,
-      });
+      const [photo] = await pickMedia(source, { mediaTypes: ['images'] });
       if (!photo) return null;
       setProgress(0);
       const key = mediaKey({ ...scope, ownerId, fileName: `${randomUUID()}.jpg` });

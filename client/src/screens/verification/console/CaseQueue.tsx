@@ -19,7 +19,7 @@ export function CaseQueue(selection: SectionProps): ReactNode {
       {...selection}
       source={useCases(filter)}
       header={
-        <Segments
+        <Segments<CaseFilter>
           options={FILTERS.map((value) => ({ value, label: t(`queue.${value}`) }))}
           value={filter}
           onChange={setFilter}
