@@ -1,3 +1,4 @@
 export * from './actions';
 export * from './attendance';
 export * from './records';
+export * from './scanning';

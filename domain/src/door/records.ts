@@ -1,4 +1,5 @@
 import type { Counters } from '../sales/records';
+import type { Ticket } from '../tickets/records';
 
 export interface Turnout {
   /** Valid tickets, guests' included. */
@@ -14,6 +15,43 @@ export interface Attendance {
   quarters?: Counters<Pick<Turnout, 'admitted'>>;
 }
 
+/** All that anyone but its holder learns of a ticket: no code, no price and no address. */
+export type DoorTicket = Pick<
+  Ticket,
+  'id' | 'holderName' | 'tierName' | 'isGuest' | 'state' | 'checkedInAt'
+>;
+
+/** A scan that let someone in. Its id comes from the scan's key, so a repeat finds it. */
+export interface Admission {
+  id: string;
+  ticketId: string;
+  scannerId: string;
+  admittedAt: Date;
+}
+
+/** What makes a person door staff at one event. See `doorShiftId`. */
+export interface DoorShift {
+  id: string;
+  eventId: string;
+  promoterId: string;
+  userId: string;
+  name: string;
+  createdAt: Date;
+}
+
+/** Its id is the secret in its link, which works once. */
+export interface DoorInvite {
+  id: string;
+  eventId: string;
+  promoterId: string;
+  /** The promoter's own note of who it is for. */
+  label: string;
+  createdAt: Date;
+}
+
 export interface DoorCollections {
   attendance: Attendance;
+  admissions: Admission;
+  doorShifts: DoorShift;
+  doorInvites: DoorInvite;
 }

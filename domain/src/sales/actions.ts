@@ -1,5 +1,21 @@
-import { refusalsOf, type Actions } from '../core';
+import { z } from 'zod';
+import { action, idSchema, type Actions } from '../core';
+import type { DoorTicket } from '../door/records';
+import { MAX_TICKETS_AN_ORDER } from '../tickets/selling';
 
-export const salesActions = {} satisfies Actions;
+export interface OrderTickets {
+  tickets: DoorTicket[];
+  /** The event's takings have left for the promoter, so no refund can start. */
+  isPaidOut: boolean;
+}
 
-export const salesRefusal = refusalsOf('sales', []);
+export const salesActions = {
+  orderTickets: action<OrderTickets>()(z.object({ orderId: idSchema })),
+  refund: action<{ qty: number; refundCents: number }>()(
+    z.object({ orderId: idSchema, ticketIds: z.array(idSchema).min(1).max(MAX_TICKETS_AN_ORDER) }),
+  ),
+  exportOrders: action<{ csv: string }>()(
+    z.object({ eventId: idSchema, language: z.enum(['en', 'de']) }),
+    6,
+  ),
+} satisfies Actions;

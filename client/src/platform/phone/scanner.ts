@@ -1,3 +1,5 @@
+import { openSettings } from 'expo-linking';
 import type { ScannerPlatform } from '../types/scanner';
 
-export const scanner: ScannerPlatform = {};
+// The system's own decoder needs no preparing.
+export const scanner: ScannerPlatform = { prepareDecoder: () => Promise.resolve(), openSettings };

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Icon, ListGroup, ListRow, toast } from '../../../components';
+import { useFormat } from '../../../locales/format';
+import type { DoorScans, Scan } from '../../../services/door/scans';
+import { SCAN_LOOKS, useScanWords } from './scanLooks';
+
+export function RecentScans({
+  scans,
+  timeZone,
+}: {
+  scans: DoorScans;
+  timeZone: string;
+}): ReactNode {
+  const { t } = useTranslation(['door', 'common']);
+  const format = useFormat();
+  const words = useScanWords(timeZone);
+  if (scans.recent.length === 0) return null;
+
+  const titleOf = (scan: Scan): string =>
+    scan.outcome === 'admitted' && scan.ticket?.checkedInAt
+      ? t('checkedInAt', { time: format.time(scan.ticket.checkedInAt, timeZone) })
+      : words.title(scan);
+  const actionFor = ({ outcome, ticket, presented }: Scan): ReactNode => {
+    if (outcome === 'failed')
+      return (
+        <Button
+          look="link"
+          className="-mr-4"
+          label={t('common:retry')}
+          onPress={() => scans.check(presented)}
+        />
+      );
+    if (outcome !== 'admitted' || !ticket) return undefined;
+    return (
+      <Button
+        look="link"
+        className="-mr-4"
+        label={t('undo')}
+        onPress={() => scans.undo(ticket).catch(toast.refusal)}
+      />
+    );
+  };
+
+  return (
+    <ListGroup>
+      {scans.recent.map((scan) => (
+        <ListRow
+          key={scan.key}
+          leading={
+            <Icon name={SCAN_LOOKS[scan.outcome].icon} tone={SCAN_LOOKS[scan.outcome].tone} />
+          }
+          title={titleOf(scan)}
+          subtitle={scan.ticket ? words.detail(scan) : undefined}
+          trailing={actionFor(scan)}
+        />
+      ))}
+    </ListGroup>
+  );
+}

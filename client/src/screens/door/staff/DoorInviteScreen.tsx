@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, Loaded, Notice, Screen, Skeleton } from '../../../components';
+import { errorText } from '../../../locales/format';
+import { useAction, useAnswer } from '../../../services/core/actions';
+import { isPassing } from '../../../services/core/refusals';
+import { useAppNavigation, type ScreenProps } from '../../navigation';
+import { DoorEventCard } from './DoorEventCard';
+
+export function DoorInviteScreen({ route }: ScreenProps<'DoorInvite'>): ReactNode {
+  const { t } = useTranslation('door');
+  const navigation = useAppNavigation();
+  const { eventId, token } = route.params;
+  const invite = useAnswer(
+    'door',
+    'previewInvite',
+    { eventId, token },
+    { meta: { keepOffline: false } },
+  );
+  const join = useAction('door', 'join');
+  const isDead = invite.error !== null && !isPassing(invite.error);
+  const accept = (): void =>
+    join.mutate(
+      { eventId, token },
+      { onSuccess: () => navigation.replace('DoorScanner', { eventId }) },
+    );
+
+  return (
+    <Screen
+      title={t('join.title')}
+      footer={
+        invite.data &&
+        !isDead && (
+          <Button needsNetwork label={t('join.accept')} isBusy={join.isPending} onPress={accept} />
+        )
+      }
+    >
+      {isDead ? (
+        <EmptyState icon="link-off" title={t('join.gone')} body={errorText(invite.error)} />
+      ) : (
+        <Loaded source={invite} skeleton={<Skeleton heights={[320, 72]} />}>
+          {(event) => (
+            <>
+              <DoorEventCard event={event} />
+              <Notice
+                icon="qrcode-scan"
+                title={t('join.asks', { name: event.promoterName })}
+                text={t('join.explains')}
+              />
+            </>
+          )}
+        </Loaded>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { tierStanding } from '@footlight/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components';
+import { MeterRow } from '../../../components/chart/MeterRow';
+import { useFormat } from '../../../locales/format';
+import type { SalesProps } from './RevenueCard';
+
+export function TiersCard({ event, tiers, sales }: SalesProps): ReactNode {
+  const { t } = useTranslation('sales');
+  const { price, number } = useFormat();
+  if (tiers.length === 0) return null;
+  return (
+    <Card>
+      {tiers.map((tier) => {
+        const { sold, guests, held, left, netCents, isSoldOut } = tierStanding(tier, sales);
+        const notes = [
+          isSoldOut ? t('tier.soldOut') : t('tier.left', { number: number(left) }),
+          held > 0 && t('tier.held', { number: number(held) }),
+          guests > 0 && t('tier.guests', { count: guests }),
+        ];
+        return (
+          <MeterRow
+            key={tier.id}
+            title={tier.name}
+            detail={`${number(sold)} / ${number(tier.quantity)} · ${price(netCents, event.currency)}`}
+            note={notes.filter(Boolean).join(' · ')}
+            share={(sold + guests) / tier.quantity}
+            heldShare={held / tier.quantity}
+          />
+        );
+      })}
+    </Card>
+  );
+}
