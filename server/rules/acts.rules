@@ -33,13 +33,13 @@
     }
 
     match /services/{id} {
-      function isValid(service) {
-        let unit = stored('entertainerProfiles', service.entertainerId).centsPerUnit;
-        return hasExactly(service, ['entertainerId', 'title', 'description', 'rateType', 'rateCents', 'minHours', 'active'])
-          && isText(service.title, 1, 60) && isText(service.description, 0, 300)
-          && service.rateType in ['hourly', 'flat'] && isInt(service.rateCents, unit, unit * 1000000)
-          && (service.minHours == null || (service.minHours is number && service.minHours > 0 && service.minHours <= 24))
-          && service.active is bool;
+      function isValid(offer) {
+        let unit = stored('entertainerProfiles', offer.entertainerId).centsPerUnit;
+        return hasExactly(offer, ['entertainerId', 'title', 'description', 'rateType', 'rateCents', 'minHours', 'active'])
+          && isText(offer.title, 1, 60) && isText(offer.description, 0, 300)
+          && offer.rateType in ['hourly', 'flat'] && isInt(offer.rateCents, unit, unit * 1000000)
+          && (offer.minHours == null || (offer.minHours is number && offer.minHours > 0 && offer.minHours <= 24))
+          && offer.active is bool;
       }
 
       allow read: if canSeeAct(resource.data.entertainerId);
