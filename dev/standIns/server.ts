@@ -6,6 +6,7 @@ import { fromRoot } from '../../scripts/root';
 import type { Running } from '../stack/child';
 import { listenHost } from '../stack/emulators';
 import { createStandIns, type StandIns } from './index';
+import { identityProviderRoutes } from './logins/identityProvider';
 import { loginRoutes } from './logins/routes';
 import { mailRoutes } from './mail/routes';
 import { mediaRoutes } from './media/routes';
@@ -53,9 +54,14 @@ export async function startStandInServer({
   }
 
   const site = { ...options, standIns };
-  const routes = [loginRoutes, mailRoutes, mediaRoutes, moneyRoutes, pushRoutes].map((create) =>
-    create(site),
-  );
+  const routes = [
+    loginRoutes,
+    identityProviderRoutes,
+    mailRoutes,
+    mediaRoutes,
+    moneyRoutes,
+    pushRoutes,
+  ].map((create) => create(site));
   const server = express()
     .use(portRoutes(site), cors(), ...routes)
     .listen(addresses.port('standIns'), listenHost(addresses));
