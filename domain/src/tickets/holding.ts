@@ -32,7 +32,7 @@ export function returnRefusal(ticket: Ticket, now: Date): Refusal | null {
 export interface TicketBundle {
   id: string;
   event: EventCopy;
-  /** The valid ones, or the void ones where nothing else is left. */
+  /** The valid ones; failing that the cancelled ones, and last the refunded ones. */
   tickets: [Ticket, ...Ticket[]];
   isUpcoming: boolean;
 }
@@ -45,7 +45,8 @@ export function bundleTickets(tickets: Ticket[], now: Date): TicketBundle[] {
         .filter(({ eventId }) => eventId === id)
         .sort((a, b) => a.orderedAt.getTime() - b.orderedAt.getTime() || a.id.localeCompare(b.id));
       const valid = all.filter(({ state }) => state === 'valid');
-      const [first, ...others] = valid.length > 0 ? valid : all;
+      const cancelled = all.filter(({ state }) => state === 'cancelled');
+      const [first, ...others] = [valid, cancelled].find(({ length }) => length > 0) ?? all;
       if (!first) return [];
       const isUpcoming = valid.length > 0 && now < first.event.endAt;
       return [{ id, event: first.event, tickets: [first, ...others], isUpcoming }];
