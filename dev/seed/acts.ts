@@ -1,8 +1,9 @@
 import { after, blurPosition, DAY, type Point, type WeeklyWindow } from '@footlight/domain';
 import { indexAct } from '../../server/src/features/discover/indexAct';
+import { LOGINS } from '../logins';
 import { addAct } from '../world/acts';
 import type { World } from '../world/world';
-import { drawGallery } from './actMedia';
+import { drawAvatar, drawGallery } from './actMedia';
 import { AUSTIN_ACTS } from './roster/austin';
 import { BERLIN_ACTS } from './roster/berlin';
 import { NEW_YORK_ACTS } from './roster/newYork';
@@ -40,21 +41,7 @@ async function seedAct(world: World, act: SeededAct, turn: number): Promise<void
   const { hourly, flat } = OFFERS[categories[0]];
   const gallery = await drawGallery(world, act, turn);
   const thumbKey = gallery[0]?.thumbKey ?? null;
-  await addAct(world.at(after(world.now(), -(300 + turn * 9) * DAY)), {
-    id,
-    stageName,
-    categories,
-    city,
-    bio,
-    thumbKey,
-    coverKey: gallery[0]?.key ?? null,
-    position: homeOf(act, turn),
-    travelRadiusKm: [80, 50, 120, 40][turn % 4] ?? 80,
-    service: { ...hourly, rateCents },
-    rules: weeklyHours(turn),
-  });
   const batch = world.db.batch();
-  batch.update(world.collection('users').doc(id), { avatarKey: thumbKey });
   for (const item of gallery) batch.set(world.collection('media').doc(item.id), item);
   flat.forEach(([title, description, hours], index) => {
     const ref = world.collection('services').doc(`${id}_${index + 1}`);
@@ -70,9 +57,31 @@ async function seedAct(world: World, act: SeededAct, turn: number): Promise<void
     });
   });
   await batch.commit();
+  // The profile comes last, since its trigger derives the cover and the rate from the records above.
+  await addAct(world.at(after(world.now(), -(300 + turn * 9) * DAY)), {
+    id,
+    stageName,
+    categories,
+    city,
+    bio,
+    thumbKey,
+    coverKey: gallery[0]?.key ?? null,
+    position: homeOf(act, turn),
+    travelRadiusKm: [80, 50, 120, 40][turn % 4] ?? 80,
+    service: { ...hourly, rateCents },
+    rules: weeklyHours(turn),
+  });
+  await world
+    .collection('users')
+    .doc(id)
+    .update({ avatarKey: await drawAvatar(world, act, turn) });
   await indexAct(world, id);
 }
 
 export async function seedActs(world: World): Promise<void> {
   await Promise.all(SEEDED_ACTS.map((act, turn) => seedAct(world, act, turn)));
+  await world
+    .collection('users')
+    .doc(LOGINS.member.id)
+    .update({ savedActIds: ['june-calloway', 'velvet-armadillo', 'marigold'] });
 }
