@@ -3,6 +3,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Loaded, Screen, Skeleton, toast } from '../components';
 import { AccountContext } from '../provider/account';
+import { CalendarSync } from '../screens/calendar/CalendarSync';
 import {
   useQuickReconnect,
   useSession,
@@ -55,6 +56,7 @@ function SignedIn({
   return (
     <AccountContext value={user.data}>
       <AppNavigation openingUrl={openingUrl} startsWithVerification={verifiesNow} />
+      <CalendarSync />
     </AccountContext>
   );
 }

@@ -5,10 +5,13 @@ import { departure as admin } from '../admin/departure';
 import { departure as bookings } from '../bookings/departure';
 import { departure as chat } from '../chat/departure';
 import { departure as discover } from '../discover/departure';
+import { departure as door } from '../door/departure';
 import { departure as events } from '../events/departure';
 import { departure as notifications } from '../notifications/departure';
 import { departure as payments } from '../payments/departure';
 import { departure as reviews } from '../reviews/departure';
+import { departure as sales } from '../sales/departure';
+import { departure as support } from '../support/departure';
 import { departure as tickets } from '../tickets/departure';
 import { departure as verification } from '../verification/departure';
 
@@ -19,9 +22,12 @@ export const DEPARTURES = [
   bookings,
   chat,
   discover,
+  door,
   events,
   payments,
   reviews,
+  sales,
+  support,
   tickets,
   verification,
   notifications,
