@@ -1,13 +1,7 @@
-import {
-  ACT_LIMITS,
-  type EntertainerProfile,
-  type LiveEvent,
-  type Schedule,
-  type Service,
-} from '@footlight/domain';
-import { doc, limit, query, where } from 'firebase/firestore';
-import { useCollections } from '../core/collections';
-import { useLiveDoc, useLiveList, type Live } from '../core/live';
+import type { EntertainerProfile, LiveEvent, Schedule, Service } from '@footlight/domain';
+import type { Live } from '../core/live';
+import { useOfferedServices, usePublicProfile, usePublicSchedule } from '../discover/profile';
+import { useEvent } from '../events/events';
 
 /** All that a request is made from. */
 export interface Offer {
@@ -21,22 +15,14 @@ export function useOffer(
   actId: string,
   eventId?: string,
 ): Pick<Live<Offer | null>, 'data' | 'error' | 'refetch'> {
-  const collection = useCollections();
-  const act = useLiveDoc(doc(collection('entertainerProfiles'), actId));
-  const schedule = useLiveDoc(doc(collection('schedules'), actId));
-  const services = useLiveList(
-    ['bookableServices', actId],
-    query(
-      collection('services'),
-      where('entertainerId', '==', actId),
-      where('active', '==', true),
-      limit(ACT_LIMITS.services),
-    ),
-  );
-  const event = useLiveDoc(eventId ? doc(collection('events'), eventId) : null);
+  const act = usePublicProfile(actId);
+  const schedule = usePublicSchedule(encodeURIComponent(actId));
+  const services = useOfferedServices(actId);
+  const event = useEvent(eventId);
   const parts = [act, schedule, services, ...(eventId ? [event] : [])];
+  const isLoading = act.data !== null && parts.some(({ data }) => data === undefined);
   return {
-    data: parts.some(({ data }) => data === undefined)
+    data: isLoading
       ? undefined
       : act.data &&
         schedule.data && {

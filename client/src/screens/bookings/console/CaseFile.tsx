@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card, Notice } from '../../../components';
 import { useAccount } from '../../../provider/account';
 import { useNow } from '../../../provider/now';
+import { ChatEvidence } from '../../support/ChatEvidence';
 import { BookingSummary } from '../BookingSummary';
 import { PriceCard } from '../PriceCard';
 import { Remarks } from '../Remarks';
@@ -30,6 +31,7 @@ export function CaseFile({ booking }: { booking: Booking }): ReactNode {
         />
         <Timeline booking={booking} viewer="admin" now={now} />
         <PriceCard price={booking} side="customer" />
+        {isDisputed && !isOwnCase && <ChatEvidence bookingId={booking.id} />}
       </View>
       <View className={COLUMN}>
         <Remarks booking={booking} />

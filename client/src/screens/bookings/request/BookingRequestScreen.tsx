@@ -28,13 +28,9 @@ export function BookingRequestScreen({ route }: ScreenProps<'BookingRequest'>): 
   );
   return (
     <Screen title={t('request.title')}>
-      {source.error?.reason === 'notAllowed' ? (
-        closed
-      ) : (
-        <Loaded source={source} skeleton={<Skeleton heights={[56, 130, 320]} />} empty={closed}>
-          {() => closed}
-        </Loaded>
-      )}
+      <Loaded source={source} skeleton={<Skeleton heights={[56, 130, 320]} />} empty={closed}>
+        {() => closed}
+      </Loaded>
     </Screen>
   );
 }
