@@ -2,6 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    silent: 'passed-only',
     projects: [
       {
         test: {
@@ -18,6 +19,8 @@ export default defineConfig({
           include: ['test/{rules,integration,races}/**/*.test.ts'],
           globalSetup: 'test/support/startEmulators.ts',
           setupFiles: 'test/support/watchQueries.ts',
+          // Each test has a database of its own, so files can share loaded modules.
+          isolate: false,
           testTimeout: 90_000,
           hookTimeout: 90_000,
         },

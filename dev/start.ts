@@ -80,7 +80,7 @@ runUntilStopped(async (lifetime) => {
   if (!(await isSeeded(world))) {
     console.log('Filling the sample marketplace. This happens once…');
     writeFileSync(SEEDING, '');
-    await seed(world);
+    await seed(world, local);
     rmSync(SEEDING);
   }
   backend.startSweep();

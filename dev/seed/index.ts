@@ -1,3 +1,5 @@
+import { indexAct } from '../../server/src/features/discover/indexAct';
+import type { Addresses } from '../addresses';
 import { LOGINS } from '../logins';
 import type { World } from '../world/world';
 import { seedActs } from './acts';
@@ -26,6 +28,12 @@ export async function isSeeded(world: World): Promise<boolean> {
   return (await world.collection('users').doc(LOGINS.admin.id).get()).exists;
 }
 
-export async function seed(world: World): Promise<void> {
-  for (const step of STEPS) await step(world);
+/** Triggers are off meanwhile: thousands of past notifications would each start one. */
+export async function seed(world: World, addresses: Addresses): Promise<void> {
+  const turnTriggers = (verb: 'enable' | 'disable'): Promise<Response> =>
+    fetch(`${addresses.url('hub')}/functions/${verb}BackgroundTriggers`, { method: 'PUT' });
+  await turnTriggers('disable');
+  for (const step of STEPS) { const t=Date.now(); await step(world); console.log(step.name, Date.now()-t); }
+  for (const { id } of await world.collection('entertainerProfiles').listDocuments()) await indexAct(world, id);
+  await turnTriggers('enable');
 }

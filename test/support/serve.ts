@@ -7,7 +7,7 @@ import { testStack } from './testStack';
 const root = fromRoot('dev/app/dist');
 
 runUntilStopped(async (lifetime) => {
-  await startBackend(lifetime, testStack);
+  await startBackend(lifetime, testStack, process.env.FOOTLIGHT_TEST_DATA);
   express()
     .get('/ready', (_request, response) => response.sendStatus(200))
     .use(express.static(root), (_request, response) => response.sendFile('index.html', { root }))

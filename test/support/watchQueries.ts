@@ -18,6 +18,7 @@ for (const { prototype } of [Query, Transaction]) {
     check(args[0] ?? this);
     return get.apply(this, args);
   };
+  afterAll(() => void (prototype.get = get));
 }
 
 afterAll(() => expect([...faults]).toEqual([]));
