@@ -120,9 +120,8 @@ export async function seedEvents(world: World): Promise<void> {
       addVerified(lastYear, 'promoter', { id, displayName: name, city }),
     ),
   );
-  await Promise.all(
-    PLANS.map(async ([name, plan]) =>
-      seedEvent(world, name, plan, await drawPoster(world, plan.promoter.id, plan)),
-    ),
-  );
+  // One at a time, since the emulator makes overlapping transactions wait for seconds.
+  for (const [name, plan] of PLANS) {
+    await seedEvent(world, name, plan, await drawPoster(world, plan.promoter.id, plan));
+  }
 }

@@ -33,7 +33,8 @@ export async function seed(world: World, addresses: Addresses): Promise<void> {
   const turnTriggers = (verb: 'enable' | 'disable'): Promise<Response> =>
     fetch(`${addresses.url('hub')}/functions/${verb}BackgroundTriggers`, { method: 'PUT' });
   await turnTriggers('disable');
-  for (const step of STEPS) { const t=Date.now(); await step(world); console.log(step.name, Date.now()-t); }
-  for (const { id } of await world.collection('entertainerProfiles').listDocuments()) await indexAct(world, id);
+  for (const step of STEPS) await step(world);
+  for (const { id } of await world.collection('entertainerProfiles').listDocuments())
+    await indexAct(world, id);
   await turnTriggers('enable');
 }
