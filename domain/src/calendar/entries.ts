@@ -58,7 +58,7 @@ function bookingEntry(booking: Booking, uid: string): CalendarEntry {
       ? { kind: 'performance', title: booking.serviceTitle, detail: booking.customerName }
       : { kind: 'booking', title: booking.stageName, detail: booking.serviceTitle }),
     opens: { kind: 'bookings', id: booking.id },
-    place: `${booking.venueAddress}, ${booking.venueCity.name}`,
+    place: [booking.venueAddress, booking.venueCity.name].filter(Boolean).join(', '),
     pictureKey: booking.actThumbKey,
   });
 }

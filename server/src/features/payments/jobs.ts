@@ -28,8 +28,7 @@ export const checkPayments: Job = (context) => {
   const payments = context.collection('payments');
   return sweepInParallel(payments.where('checkAt', '<=', context.now()), async (payment) => {
     const { state } = await settlePayment(context, payment);
-    const checkAt =
-      state === 'pending' ? nextPaymentCheckAt(payment.createdAt, context.now()) : null;
+    const checkAt = state === 'paid' ? null : nextPaymentCheckAt(payment.createdAt, context.now());
     // Settling clears `checkAt` itself, unless another run set it again just afterwards.
     if (state === payment.state && checkAt?.getTime() !== payment.checkAt?.getTime()) {
       await payments.doc(payment.id).update({ checkAt });

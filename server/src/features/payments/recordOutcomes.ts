@@ -58,8 +58,13 @@ function record(
   const returnedBecause = isRightAmount(outcome) ? refusedBecause : 'wrongAmount';
   const changes = {
     state,
-    checkAt: null,
-    ...(state === 'paid' && { amountCents, currency, returnedBecause, paidAt: context.now() }),
+    ...(state === 'paid' && {
+      amountCents,
+      currency,
+      returnedBecause,
+      checkAt: null,
+      paidAt: context.now(),
+    }),
   };
   const payment = { ...outcome.payment, ...changes };
   transaction.update(context.collection('payments').doc(payment.id), changes);
