@@ -45,7 +45,6 @@ export function usePurchase(event: LiveEvent): { tiers: ReactNode; footer: React
 
   const tiers = (
     <>
-      <Text variant="section">{t('buy.heading')}</Text>
       <OwnSeats eventId={event.id} hold={pending && isHoldLive(pending, now) ? pending : null} />
       <Loaded source={source} skeleton={<Skeleton heights={[72, 72]} />}>
         {() =>
