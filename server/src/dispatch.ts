@@ -1,4 +1,11 @@
-import { api, commonRefusal, type Action, type Actions, type FeatureName } from '@footlight/domain';
+import {
+  api,
+  commonRefusal,
+  mapDeep,
+  type Action,
+  type Actions,
+  type FeatureName,
+} from '@footlight/domain';
 import type { Context } from './core/context';
 import type { Call } from './core/feature';
 import { features } from './features';
@@ -22,6 +29,11 @@ export function actionNamed(feature: FeatureName, name: string): Action {
   return action;
 }
 
+/** A field's length limit can cut an emoji in half, and Firestore refuses the half. */
+function mendText(value: unknown): unknown {
+  return typeof value === 'string' ? value.replace(/\p{Surrogate}/gu, '\uFFFD') : value;
+}
+
 /** The one way into a handler: checks the caller and the input, then runs it. */
 export async function dispatch(
   context: Context,
@@ -33,5 +45,8 @@ export async function dispatch(
   if (!parsed.success) {
     throw commonRefusal('malformed', { field: parsed.error.issues[0]?.path.join('.') || 'input' });
   }
-  return handlers[action]?.({ ...context, uid: uid ?? '' }, parsed.data as never);
+  return handlers[action]?.(
+    { ...context, uid: uid ?? '' },
+    mapDeep(parsed.data, mendText) as never,
+  );
 }
