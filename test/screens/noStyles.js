@@ -1,0 +1,1 @@
+// Jest draws nothing, so the stylesheet is left out.
