@@ -9,7 +9,7 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Context } from '../../core/context';
 import type { Change } from '../../core/feature';
-import { find } from '../../core/read';
+import { find, pagesOf } from '../../core/read';
 import { bookingsFor } from './commitments';
 import { invitationsTo } from './invitations';
 
@@ -68,4 +68,20 @@ export async function followBooking(
     booking !== null && LINEUP_BOOKING_STATES.includes(booking.state);
   const eventId = (after ?? before)?.eventId;
   if (eventId && counts(before) !== counts(after)) await refreshLineup(context, eventId);
+}
+
+/** Coming events show an act's present name and photo. Past ones keep what they showed. */
+export async function followAct(
+  context: Context,
+  { id, before, after }: Change<EntertainerProfile>,
+): Promise<void> {
+  if (!before || !after) return;
+  if (before.stageName === after.stageName && before.thumbKey === after.thumbKey) return;
+  const coming = context
+    .collection('events')
+    .where('lineupIds', 'array-contains', id)
+    .where('status', 'in', ['draft', 'published']);
+  for await (const page of pagesOf(coming.orderBy('endAt'))) {
+    for (const event of page) await refreshLineup(context, event.id);
+  }
 }

@@ -1,0 +1,115 @@
+import { after, DAY, HOUR } from '@footlight/domain';
+import { readFile } from 'node:fs/promises';
+import { addEvent } from '../../dev/world/events';
+import { addPerson } from '../../dev/world/people';
+import { holdTickets } from '../../dev/world/tickets';
+import { nearestCity } from '../../server/src/features/places/cities';
+import { expect, test } from '../support/browser';
+
+const button = (page, name) => page.getByRole('button', { name });
+
+test('with location denied, Events asks for a city and lists, filters and maps it @check-10', async ({
+  world,
+  open,
+}) => {
+  const city = nearestCity({ lat: 43.614, lng: -116.203 });
+  const [member] = await Promise.all([
+    addPerson(world, { city: null }),
+    addEvent(world, {
+      city,
+      title: 'Basque Block Party',
+      startAt: after(world.now(), -HOUR),
+      endAt: after(world.now(), 8 * HOUR),
+    }),
+    addEvent(world, {
+      city,
+      title: 'Spud Laughs',
+      category: 'comedy',
+      lat: city.lat + 0.004,
+      startAt: after(world.now(), 20 * DAY),
+    }),
+    addEvent(world, { city, title: 'Beyond the Foothills', lat: city.lat + 0.24 }),
+    addEvent(world, { city, title: 'Unannounced', status: 'draft' }),
+  ]);
+  const page = await open(member.id, '/events', { permissions: [] });
+  await button(page, 'Use my location').click();
+  await expect(page.getByText('Location is turned off')).toBeVisible();
+  await page.getByRole('searchbox').fill('boise');
+  await button(page, /^Boise/).click();
+
+  await expect(button(page, 'Boise · 25 km')).toBeVisible();
+  await expect(button(page, 'The Kiln')).toHaveText([/On now.*Basque Block Party/, /Spud Laughs/]);
+  await button(page, 'Tonight').click();
+  await expect(button(page, 'The Kiln')).toHaveText([/Basque Block Party/]);
+  await button(page, /^Comedy$/).click();
+  await expect(page.getByText('Nothing matches')).toBeVisible();
+  await button(page, 'Tonight').click();
+  await expect(button(page, 'The Kiln')).toHaveText([/Spud Laughs/]);
+  await button(page, /^Comedy$/).click();
+
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await expect(page.getByRole('application').getByText('Boise')).toBeVisible();
+  await button(page, '2 events').click();
+  const pin = button(page, 'Spud Laughs, $25');
+  const { x } = await pin.boundingBox();
+  await page.mouse.move(60, 600);
+  await page.mouse.down();
+  await page.mouse.move(110, 600, { steps: 2 });
+  await page.mouse.up();
+  await expect.poll(async () => (await pin.boundingBox()).x).toBeCloseTo(x + 50, 0);
+  await pin.click();
+  await button(page, /Spud Laughs.*The Kiln/).click();
+  await expect(page.getByRole('heading', { name: 'Spud Laughs' })).toBeVisible();
+});
+
+test('a shared link opens the event from a cold start, and after signing in', async ({
+  world,
+  open,
+}) => {
+  const [event, member, friend] = await Promise.all([
+    addEvent(world, { title: 'Word of Mouth' }),
+    addPerson(world),
+    addPerson(world),
+  ]);
+  const page = await open(member.id, `/events/${event.id}`, {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await expect(page.getByText('100 left')).toBeVisible();
+  await holdTickets(world, friend.id, event.tiers[0], 3);
+  await expect(page.getByText('97 left')).toBeVisible();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Add to calendar').click(),
+  ]);
+  expect(await readFile(await download.path(), 'utf8')).toContain('Word of Mouth');
+  await button(page, 'Share event').click();
+  await expect(page.getByText('Link copied')).toBeVisible();
+  const link = await page.evaluate(() => navigator.clipboard.readText());
+
+  const theirs = await open(null, link);
+  await button(theirs, 'Continue with email').click();
+  await theirs.getByRole('textbox', { name: 'Email' }).fill(friend.email);
+  await button(theirs, 'Send me a code').click();
+  await expect(theirs.getByText('Check your inbox')).toBeVisible();
+  const [mail] = await world.standIns.mailer.sentTo(friend.email);
+  await theirs.getByLabel('Six-digit code').fill(mail.text.match(/\d{3} ?\d{3}/)[0]);
+  await expect(theirs.getByRole('heading', { name: 'Word of Mouth' })).toBeVisible();
+  await theirs.goto(link);
+  await expect(theirs.getByRole('heading', { name: 'Word of Mouth' })).toBeVisible();
+});
+
+test("a link to a missing event, or to someone's draft, says so", async ({ world, open }) => {
+  const [draft, member] = await Promise.all([
+    addEvent(world, { status: 'draft' }),
+    addPerson(world),
+  ]);
+  const page = await open(member.id, '/events/gone');
+  await expect(page.getByText("We couldn't find this event")).toBeVisible();
+  for (const id of [draft.id, 'a%2Fb']) {
+    await page.goto(`/events/${id}`);
+    await expect(page.getByText("We couldn't find this event")).toBeVisible();
+  }
+  await button(page, 'Browse events').click();
+  await expect(button(page, 'Tonight')).toBeVisible();
+});
