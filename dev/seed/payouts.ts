@@ -21,7 +21,7 @@ async function sendWhenDue(
   }
 }
 
-/** Sends what the earlier steps left due, each on its own day. One refund and one payout end up with support. */
+/** Sends what the earlier steps left due, each on its own day. One payout ends up with support. */
 export async function seedPayouts(world: World): Promise<void> {
   const [payouts, refunds] = await Promise.all([
     list(world.collection('payouts').where('dueAt', '<=', world.now()).orderBy('dueAt', 'desc')),
@@ -39,9 +39,7 @@ export async function seedPayouts(world: World): Promise<void> {
   const stuckPayout = payouts.find(
     ({ payeeId, scheduledAt }) => !LOGIN_IDS.includes(payeeId) && scheduledAt < yesterday,
   );
-  const stuckRefund = refunds.find(({ payerId }) => !LOGIN_IDS.includes(payerId));
   if (stuckPayout) await markFailed(world, 'payouts', stuckPayout.id);
-  if (stuckRefund) await markFailed(world, 'refunds', stuckRefund.id);
 
   await sendWhenDue(world, payouts, sendPayout);
   await sendWhenDue(world, refunds, sendRefund);

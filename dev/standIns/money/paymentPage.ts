@@ -15,8 +15,8 @@ function chargeHtml({ description, amountCents, currency, state }: Charge): stri
 <button name="choice" value="decline">Decline</button>
 <button name="choice" value="late">Pay late (${LATE_DELAY_MS / 1000} seconds)</button>`;
   return `<p>This page stands in for a payment provider. No money moves.</p>
-<section>${escapeHtml(description)}<h2>${amount}</h2></section>
-<form method="post">${choices}<button name="choice" value="leave">Back to Footlight</button></form>`;
+<section>${escapeHtml(description)}<h2>${amount}</h2>
+<form method="post">${choices}<button name="choice" value="leave">Back to Footlight</button></form></section>`;
 }
 
 export function paymentPage({ standIns: { payments }, addresses }: Site): Router {

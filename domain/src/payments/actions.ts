@@ -35,7 +35,6 @@ export const paymentsActions = {
 } satisfies Actions;
 
 export const paymentsRefusal = refusalsOf('payments', [
-  'nothingDue',
   'tooManyAttempts',
   'providerUnavailable',
   'ownMoney',

@@ -14,7 +14,9 @@ import {
 } from '../../components';
 import { useFormat } from '../../locales/format';
 import { useCheckout, type Checkout } from '../../services/payments/checkout';
+import { useOrder } from '../../services/tickets/orders';
 import { useAppNavigation, type ScreenProps } from '../navigation';
+import { HoldCountdown } from '../tickets/HoldCountdown';
 import { BillLines } from './BillLines';
 
 /** A phase without a mark is still moving, and shows a spinner. */
@@ -68,6 +70,7 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
   const { payment, error } = checkout;
   const phase = phaseOf(checkout, Boolean(returned));
   const isBooking = kind === 'booking';
+  const order = useOrder(isBooking ? null : id).data;
 
   const leave = (): void =>
     isBooking
@@ -83,7 +86,7 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
   const amount = payment && money(payment.amountCents, payment.currency);
   const payLabel = amount
     ? t(phase === 'failed' ? 'checkout.payAgain' : 'checkout.pay', { amount })
-    : t('checkout.retry');
+    : t(phase === 'stopped' ? 'checkout.retry' : 'checkout.reopen');
   const cause = payment?.returnedBecause ? t(`causes.${payment.returnedBecause}`) : '';
   const footer = (
     <>
@@ -114,6 +117,11 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
     <Screen title={t('checkout.title')} onBack={leave} footer={footer}>
       <Progress phase={phase} body={t(`checkout.${phase}.body`, { amount, cause })} />
       <ErrorNotice error={error} />
+      {order?.state === 'pending' && (
+        <Card>
+          <HoldCountdown order={order} />
+        </Card>
+      )}
       {payment && (
         <Card>
           <Text variant="card">{payment.title}</Text>

@@ -20,6 +20,7 @@ import { useFailedMoney, type FailedMoney } from '../../services/payments/failed
 import { usePayment } from '../../services/payments/history';
 import type { SectionProps } from '../admin/ConsoleSection';
 import { ListAndDetail } from '../admin/ListAndDetail';
+import { useAppNavigation } from '../navigation';
 import { BillLines } from './BillLines';
 
 function RefundedPayment({ id }: { id: string }): ReactNode {
@@ -54,7 +55,9 @@ function FailedDetail({
 }): ReactNode {
   const { t } = useTranslation('payments');
   const { money, dateTime, number } = useFormat();
+  const navigation = useAppNavigation();
   const amount = money(item.amountCents, item.currency);
+  const receiverId = item.kind === 'refund' ? item.payerId : item.payeeId;
   return (
     <>
       <Card>
@@ -76,6 +79,11 @@ function FailedDetail({
         </Field>
         <Notice icon="shield-check" text={t('queue.safe')} />
         <Button needsNetwork label={t('queue.retry', { amount })} onPress={onRetry} />
+        <Button
+          look="quiet"
+          label={t('queue.lookUp')}
+          onPress={() => navigation.push('Admin', { section: 'lookUp', id: receiverId })}
+        />
       </Card>
       {item.kind === 'refund' && <RefundedPayment id={item.paymentId} />}
     </>

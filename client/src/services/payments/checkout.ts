@@ -1,7 +1,7 @@
 import type { PaymentProgress, Purchase, Refusal } from '@footlight/domain';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createURL } from 'expo-linking';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useRuntime } from '../../provider/runtime';
 import { useCall, useWrite } from '../core/actions';
 
@@ -21,6 +21,7 @@ export function useCheckout(purchase: Purchase, hasReturned: boolean): Checkout 
   const queries = useQueryClient();
   const { checkout } = useRuntime().platform;
   const queryKey = ['checkout', purchase];
+  const hasLeft = useRef(false);
 
   const visit = useWrite(
     async () => {
@@ -30,7 +31,8 @@ export function useCheckout(purchase: Purchase, hasReturned: boolean): Checkout 
       const payment = await call('payments', 'createPayment', { ...purchase, returnUrl });
       await queries.cancelQueries({ queryKey });
       queries.setQueryData(queryKey, payment);
-      if (payment.state === 'pending') await checkout.visitProvider(payment.url, returnUrl);
+      if (payment.state === 'pending' && !hasLeft.current)
+        await checkout.visitProvider(payment.url, returnUrl);
     },
     { showsOwnError: true },
   );
@@ -45,7 +47,11 @@ export function useCheckout(purchase: Purchase, hasReturned: boolean): Checkout 
   });
 
   const begin = useEffectEvent(() => hasReturned || visit.mutate());
-  useEffect(() => void begin(), []);
+  useEffect(() => {
+    hasLeft.current = false;
+    begin();
+    return () => void (hasLeft.current = true);
+  }, []);
 
   return {
     payment: status.data,
