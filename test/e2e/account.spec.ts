@@ -192,3 +192,53 @@ test('deletion is refused while a booking is open, and then allowed @trust', asy
   await expect(profile.getByText('Former user')).toBeVisible();
   await expect(profile.getByText('Quilla')).toBeHidden();
 });
+
+const MENUS = {
+  Member: [
+    'Bookings',
+    'My tickets',
+    'Saved acts',
+    'Payments and receipts',
+    'Door shifts',
+    'Support inbox',
+    'Calendar export',
+    'Blocked people',
+    'Support',
+    'Verification ID checked',
+  ],
+  Entertainer: [
+    'Studio home',
+    'Requests',
+    'Act profile',
+    'Photos and videos',
+    'Services and rates',
+    'Availability',
+    'Lineup invitations',
+  ],
+  Promoter: ['Dashboard', 'New event', 'Earnings'],
+};
+
+test('every row of every role opens a screen of its own, with a way back', async ({
+  world,
+  open,
+}) => {
+  const { id } = await addPerson(world, {
+    roles: ['member', 'entertainer', 'promoter', 'admin'],
+    verification: 'verified',
+  });
+  const page = await open(id, '/profile');
+  const opened = new Set();
+  for (const [role, rows] of Object.entries(MENUS)) {
+    await page.getByRole('tab', { name: role }).click();
+    for (const name of rows) {
+      await page.getByRole('button', { name, exact: true }).click();
+      await expect(page, name).not.toHaveURL('/profile');
+      opened.add(page.url());
+      await page.getByRole('button', { name: 'Back', exact: true }).click();
+      await expect(page, name).toHaveURL('/profile');
+    }
+  }
+  expect(opened.size).toBe(Object.values(MENUS).flat().length);
+  await press(page, 'Admin console');
+  await expect(page).toHaveURL(/\/admin/);
+});
