@@ -68,7 +68,7 @@ export function SettingsMenu(): ReactNode {
         <ListRow
           icon="check-decagram"
           title={t('verification.title')}
-          value={t(`verification.${verification}`)}
+          subtitle={t(`verification.${verification}`)}
           onPress={() => navigate('Verification')}
         />
         <ListRow
