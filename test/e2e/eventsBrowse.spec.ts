@@ -1,4 +1,4 @@
-import { after, DAY, HOUR } from '@footlight/domain';
+import { after, DAY, dayIn, HOUR } from '@footlight/domain';
 import { readFile } from 'node:fs/promises';
 import { addEvent } from '../../dev/world/events';
 import { addPerson } from '../../dev/world/people';
@@ -46,6 +46,11 @@ test('with location denied, Events asks for a city and lists, filters and maps i
   await button(page, 'Tonight').click();
   await expect(button(page, 'The Kiln')).toHaveText([/Spud Laughs/]);
   await button(page, /^Comedy$/).click();
+  await button(page, /^Date$/).click();
+  await page.getByTestId(`day-${dayIn(world.now(), city.timeZone)}`).click();
+  await expect(button(page, 'The Kiln')).toHaveText([/Basque Block Party/]);
+  await button(page, /^Comedy$/).click();
+  await button(page, 'Show all events').click();
 
   await page.getByRole('tab', { name: 'Map' }).click();
   await expect(page.getByRole('application').getByText('Boise')).toBeVisible();

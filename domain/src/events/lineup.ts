@@ -10,15 +10,15 @@ export function trueLineup(
   bookings: Booking[],
   invitations: LineupInvitation[],
 ): Map<string, LineupAct['joinedBy']> {
-  const oldestFirst = <Item extends { createdAt: Date }>(items: Item[]): Item[] =>
-    [...items].sort((a, b) => a.createdAt.getTime() - b.createdAt.getTime());
+  const inRunningOrder = [...bookings].sort((a, b) => +a.startAt - +b.startAt);
+  const oldestFirst = [...invitations].sort((a, b) => +a.createdAt - +b.createdAt);
   const lineup = new Map<string, LineupAct['joinedBy']>();
-  for (const booking of oldestFirst(bookings)) {
+  for (const booking of inRunningOrder) {
     const isPaid = LINEUP_BOOKING_STATES.includes(booking.state);
     if (isPaid && booking.customerId === event.promoterId && overlaps(booking, event))
       lineup.set(booking.entertainerId, 'booking');
   }
-  for (const { entertainerId, state } of oldestFirst(invitations)) {
+  for (const { entertainerId, state } of oldestFirst) {
     if (state === 'accepted' && !lineup.has(entertainerId)) lineup.set(entertainerId, 'invitation');
   }
   return lineup;

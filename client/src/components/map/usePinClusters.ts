@@ -1,13 +1,10 @@
-import type { Point } from '@footlight/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Supercluster from 'supercluster';
 import type { MapPin } from '../../platform/types/map';
 
-export interface PinCluster extends Point {
+export interface PinCluster extends Omit<MapPin, 'id'> {
   ids: string[];
-  label: string;
-  text: string;
   /** The zoom at which it comes apart. Null for one pin, or several at one venue. */
   splitsAt: number | null;
 }
@@ -21,7 +18,7 @@ export function usePinClusters(pins: MapPin[], zoom: number): PinCluster[] {
   const index = useMemo(
     () =>
       new Supercluster<{ pin: MapPin }, object>({
-        radius: 44,
+        radius: 56,
         extent: WORLD_PIXELS,
         maxZoom: MAX_ZOOM,
       }).load(
@@ -33,21 +30,26 @@ export function usePinClusters(pins: MapPin[], zoom: number): PinCluster[] {
       ),
     [pins],
   );
-  return index.getClusters([-180, -90, 180, 90], Math.min(zoom, MAX_ZOOM)).map((feature) => {
-    const [lng = 0, lat = 0] = feature.geometry.coordinates;
-    if ('pin' in feature.properties) {
-      const { id, ...pin } = feature.properties.pin;
-      return { ...pin, ids: [id], splitsAt: null };
-    }
-    const { cluster_id: clusterId, point_count: count } = feature.properties;
-    const splitsAt = index.getClusterExpansionZoom(clusterId);
-    return {
-      lat,
-      lng,
-      ids: index.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.pin.id),
-      label: t('map.cluster', { count }),
-      text: String(count),
-      splitsAt: splitsAt > MAX_ZOOM ? null : splitsAt,
-    };
-  });
+  return index
+    .getClusters([-180, -90, 180, 90], Math.min(Math.round(zoom), MAX_ZOOM))
+    .map((feature) => {
+      const [lng = 0, lat = 0] = feature.geometry.coordinates;
+      if ('pin' in feature.properties) {
+        const { id, ...pin } = feature.properties.pin;
+        return { ...pin, ids: [id], splitsAt: null };
+      }
+      const { cluster_id: clusterId, point_count: count } = feature.properties;
+      const splitsAt = index.getClusterExpansionZoom(clusterId);
+      const members = index.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.pin);
+      const label = t('map.cluster', { count });
+      return {
+        lat,
+        lng,
+        ids: members.map(({ id }) => id),
+        label,
+        text: label,
+        pictureKey: members[0]?.pictureKey ?? null,
+        splitsAt: splitsAt > MAX_ZOOM ? null : splitsAt,
+      };
+    });
 }

@@ -28,7 +28,7 @@ function PinMap({ centre, radiusKm, pins, selectedIds, onSelect }: PinMapProps):
   const open = ({ splitsAt, ids, ...point }: PinCluster): void =>
     splitsAt === null
       ? onSelect(ids)
-      : view.current?.animateToRegion(regionAt(point, splitsAt + 0.5, width));
+      : view.current?.animateToRegion(regionAt(point, splitsAt, width));
   return (
     <MapView
       ref={view}

@@ -7,6 +7,7 @@ export interface MapPin extends Point {
   label: string;
   /** The few characters on the pin. */
   text: string;
+  pictureKey: string | null;
 }
 
 export interface MapTown extends Point {

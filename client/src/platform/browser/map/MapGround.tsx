@@ -65,7 +65,15 @@ export function MapGround({
       <rect width="100%" height="100%" fill={`url(#${dots})`} />
       {RINGS_KM.filter((ring) => ring * km >= SMALLEST_RING).map((ring) => (
         <g key={ring}>
-          <circle cx={cx} cy={cy} r={ring * km} fill="none" stroke={colors.edge} opacity={0.45} />
+          <circle
+            cx={cx}
+            cy={cy}
+            r={ring * km}
+            fill={colors.slate}
+            fillOpacity={0.1}
+            stroke={colors.edge}
+            strokeOpacity={0.4}
+          />
           <text {...lettering} x={cx} y={cy - ring * km + 4} fontSize={11}>
             {t('km', { km: ring })}
           </text>
@@ -74,7 +82,7 @@ export function MapGround({
       {withRoomForName(placed).map(({ id, name, x, y }, rank) => (
         <g key={id}>
           <circle cx={x} cy={y} r={3} fill={colors.edge} />
-          <text {...lettering} x={x} y={y + (rank ? 17 : 24)} fontSize={rank ? 12 : 15}>
+          <text {...lettering} x={x} y={y + (rank ? 17 : -28)} fontSize={rank ? 12 : 15}>
             {name}
           </text>
         </g>

@@ -10,9 +10,7 @@ export function PinMap({ pins, selectedIds, onSelect, radiusKm, ...area }: PinMa
   const viewport = useViewport(area.centre, radiusKm);
   const clusters = usePinClusters(pins, viewport.zoom);
   const open = ({ splitsAt, ids, lat, lng }: PinCluster): void =>
-    splitsAt === null
-      ? onSelect(ids)
-      : viewport.jumpTo({ focus: { lat, lng }, zoom: splitsAt + 0.5 });
+    splitsAt === null ? onSelect(ids) : viewport.jumpTo({ focus: { lat, lng }, zoom: splitsAt });
   return (
     <DrawnMap {...area} viewport={viewport} onTap={() => onSelect([])}>
       {clusters.map((cluster) => {

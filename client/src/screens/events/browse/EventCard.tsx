@@ -19,7 +19,7 @@ export function EventCard({ event }: { event: LiveEvent }): ReactNode {
   return (
     <Tappable onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}>
       <Card isFlush>
-        <Picture mediaKey={event.posterKey} className="aspect-[2/1] p-3">
+        <Picture mediaKey={event.posterKey} className="aspect-[7/4] p-3">
           {isRunning && <EventStatusPill event={event} />}
         </Picture>
         <View className="gap-0.5 px-4 pb-3.5 pt-3">

@@ -17,7 +17,8 @@ interface Props {
   onMore?(): void;
 }
 
-const CLOSEST_VIEW_KM = 5;
+/** Wide enough for the neighbouring towns to give a bearing. */
+const CLOSEST_VIEW_KM = 13;
 
 export function EventMap({ area, events, onMore }: Props): ReactNode {
   const { t } = useTranslation('events');
@@ -27,9 +28,9 @@ export function EventMap({ area, events, onMore }: Props): ReactNode {
   const towns = useMapTowns(area.city);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const selected = events.filter(({ id }) => selectedIds.includes(id));
-  const pins = events.map(({ id, lat, lng, title, fromPriceCents, currency }) => {
+  const pins = events.map(({ id, lat, lng, title, posterKey, fromPriceCents, currency }) => {
     const text = words.price(fromPriceCents, currency);
-    return { id, lat, lng, text, label: `${title}, ${text}` };
+    return { id, lat, lng, text, pictureKey: posterKey, label: `${title}, ${text}` };
   });
   return (
     <View className="mx-4 mb-3 mt-1 flex-1 overflow-hidden rounded-card">

@@ -30,8 +30,8 @@ export function MomentFields({ control, edge }: Props): ReactNode {
       defaultValue: t('errors.required'),
     });
   return (
-    <View className="flex-row gap-3">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap gap-3">
+      <View className="min-w-[156px] flex-1">
         <DayField
           label={t(`editor.${edge}Day`)}
           error={wordsFor(day.fieldState.error)}
@@ -39,7 +39,7 @@ export function MomentFields({ control, edge }: Props): ReactNode {
           onChange={day.field.onChange}
         />
       </View>
-      <View className="w-[45%]">
+      <View className="min-w-[144px] flex-1">
         <TimeField
           label={t(`editor.${edge}Time`)}
           error={wordsFor(minute.fieldState.error)}

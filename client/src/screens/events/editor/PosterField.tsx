@@ -16,7 +16,7 @@ export function PosterField({ upload, value, onChange }: Props): ReactNode {
   const label = t(value ? 'editor.changePoster' : 'editor.addPoster');
   return (
     <Field label={t('editor.poster')} error={upload.error ? errorText(upload.error) : undefined}>
-      <Picture mediaKey={value} className="aspect-[2/1] rounded-card">
+      <Picture mediaKey={value} className="aspect-[5/3] rounded-card">
         <Tappable
           aria-label={label}
           disabled={upload.progress !== null}
