@@ -58,6 +58,11 @@ const MOVES = {
   undo: ({ world, event, inside }) => inside && undoAtDoor(world, event, inside),
 };
 
+function expectEverydayRefusal(error) {
+  expect(error).toBeInstanceOf(Refusal);
+  expect(error.feature, error.reason).not.toBe('common');
+}
+
 const steps = fc.array(
   fc.record({
     name: fc.constantFrom('buy', 'scan', 'scan', ...Object.keys(MOVES)),
@@ -152,7 +157,7 @@ test(
         };
         for (let time = 0; time < times; time++) {
           world.advance(MINUTE);
-          await MOVES[name](move)?.catch((error) => expect(error).toBeInstanceOf(Refusal));
+          await MOVES[name](move)?.catch(expectEverydayRefusal);
         }
       }
       await expectFiguresToAddUp(world, event);

@@ -7,7 +7,11 @@ const overrides = { locateFile: () => Asset.fromModule(decoder).uri };
 export const scanner: ScannerPlatform = {
   // Left alone, expo-camera would fetch the decoder from a CDN.
   async prepareDecoder() {
-    const { prepareZXingModule } = await import('barcode-detector/polyfill');
-    await prepareZXingModule({ overrides, fireImmediately: true });
+    const { prepareZXingModule, purgeZXingModule } = await import('barcode-detector');
+    await prepareZXingModule({ overrides, fireImmediately: true }).catch((error: unknown) => {
+      // A failed download would otherwise be remembered, and no retry could work.
+      purgeZXingModule();
+      throw error;
+    });
   },
 };

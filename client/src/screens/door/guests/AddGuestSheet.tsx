@@ -27,7 +27,7 @@ interface Props {
 
 export function AddGuestSheet({ eventId, tiers, isOpen, onClose }: Props): ReactNode {
   const { t } = useTranslation('door');
-  const [key, setKey] = useState(() => randomUUID());
+  const [lastTry, setLastTry] = useState<{ subject: string; key: string }>();
   const add = useAction('door', 'addGuest', { showsOwnError: true });
   const firstWithRoom = tiers.find((each) => seatsLeftIn(each) > 0) ?? tiers[0];
   const { control, handleSubmit, reset } = useForm({
@@ -38,9 +38,13 @@ export function AddGuestSheet({ eventId, tiers, isOpen, onClose }: Props): React
   const { value: qty, onChange: setQty } = useController({ control, name: 'qty' }).field;
 
   const submit = handleSubmit((guest) => {
+    // Trying the same guest again keeps its key, in case the first try went through unanswered.
+    const subject = JSON.stringify(guest);
+    const key = lastTry?.subject === subject ? lastTry.key : randomUUID();
+    setLastTry({ subject, key });
     const onSuccess = (): void => {
       reset({ ...guest, name: '', qty: 1 });
-      setKey(randomUUID());
+      setLastTry(undefined);
       onClose();
       toast.done(t('guests.added', { name: guest.name }));
     };

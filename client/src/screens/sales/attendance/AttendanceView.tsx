@@ -75,7 +75,7 @@ function Turnout(props: Props): ReactNode {
         <Meter label={t('attendance.checkedIn')} share={whole.share} />
       </Card>
       <HourlyCard {...props} />
-      <Card>
+      <Card style={{ gap: 16 }}>
         {tiers.map(({ id, name }) => {
           const tier = turnoutOf(attendance, id);
           return (

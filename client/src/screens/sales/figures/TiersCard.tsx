@@ -11,7 +11,7 @@ export function TiersCard({ event, tiers, sales }: SalesProps): ReactNode {
   const { price, number } = useFormat();
   if (tiers.length === 0) return null;
   return (
-    <Card>
+    <Card style={{ gap: 16 }}>
       {tiers.map((tier) => {
         const { sold, guests, held, left, netCents, isSoldOut } = tierStanding(tier, sales);
         const notes = [
