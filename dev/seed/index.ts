@@ -28,13 +28,17 @@ export async function isSeeded(world: World): Promise<boolean> {
   return (await world.collection('users').doc(LOGINS.admin.id).get()).exists;
 }
 
+export async function fillMarketplace(world: World): Promise<void> {
+  for (const step of STEPS) await step(world);
+  for (const { id } of await world.collection('entertainerProfiles').listDocuments())
+    await indexAct(world, id);
+}
+
 /** Triggers are off meanwhile: thousands of past notifications would each start one. */
 export async function seed(world: World, addresses: Addresses): Promise<void> {
   const turnTriggers = (verb: 'enable' | 'disable'): Promise<Response> =>
     fetch(`${addresses.url('hub')}/functions/${verb}BackgroundTriggers`, { method: 'PUT' });
   await turnTriggers('disable');
-  for (const step of STEPS) await step(world);
-  for (const { id } of await world.collection('entertainerProfiles').listDocuments())
-    await indexAct(world, id);
+  await fillMarketplace(world);
   await turnTriggers('enable');
 }

@@ -1,4 +1,6 @@
+import type { BrowserContext, Request } from '@playwright/test';
 import which from 'which';
+import { LOOPBACK } from '../addresses';
 
 export const CHROMIUM_FLAGS = [
   '--disable-background-networking',
@@ -15,4 +17,23 @@ export function chromiumPath(): string {
   if (!path)
     throw new Error('Chromium is missing. Put `chromium` on PATH or set FOOTLIGHT_CHROMIUM.');
   return path;
+}
+
+export async function keepToLoopback(device: BrowserContext): Promise<void> {
+  const elsewhere = new RegExp(`^https?://(?!${LOOPBACK.replaceAll('.', '\\.')}:\\d+/)`);
+  await device.route(elsewhere, (route) => route.abort());
+}
+
+/** Without a query, it is one document. */
+export interface ListenTarget {
+  query?: { parent: string; structuredQuery: object };
+}
+
+export function listenTargetsIn(request: Request): ListenTarget[] {
+  if (!request.url().includes('Firestore/Listen')) return [];
+  return [...new URLSearchParams(request.postData() ?? '')]
+    .filter(([name]) => name.endsWith('___data__'))
+    .flatMap(
+      ([, message]) => (JSON.parse(message) as { addTarget?: ListenTarget }).addTarget ?? [],
+    );
 }

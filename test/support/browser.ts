@@ -1,16 +1,13 @@
 import { test as base } from '@playwright/test';
+import { keepToLoopback, listenTargetsIn } from '../../dev/stack/chromium';
 import { joinRunningWorld } from '../../dev/world/world';
 import { faultsOfQuery } from './queryFaults';
 import { testStack } from './testStack';
 
 export { expect } from '@playwright/test';
 
-function queriesSentIn(request) {
-  if (!request.url().includes('Firestore/Listen')) return [];
-  return [...new URLSearchParams(request.postData() ?? '')]
-    .filter(([name]) => name.endsWith('___data__'))
-    .flatMap(([, message]) => JSON.parse(message).addTarget?.query?.structuredQuery ?? []);
-}
+const queriesSentIn = (request) =>
+  listenTargetsIn(request).flatMap(({ query }) => query?.structuredQuery ?? []);
 
 /**
  * `world` builds data behind the running app. `open(uid, path, contextOptions)` gives that person a
@@ -25,10 +22,7 @@ export const test = base.extend({
     await use(async (uid, path = '/', options = {}) => {
       const device = await browser.newContext({ reducedMotion: 'reduce', ...options });
       devices.push(device);
-      await device.route(
-        (url) => url.protocol.startsWith('http') && url.hostname !== testStack.host,
-        (route) => route.abort(),
-      );
+      await keepToLoopback(device);
       const page = await device.newPage();
       page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
       page.on('request', (request) =>

@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar } from '../components/layout/TabBar';
 import { useUnreadCount } from '../services/chat/unread';
+import { useHeldTickets } from '../services/tickets/heldTickets';
 import { routes } from './features';
 
 const Tab = createBottomTabNavigator();
@@ -15,10 +16,10 @@ const TABS = [
   { name: 'Profile', icon: 'account-outline', activeIcon: 'account' },
 ] as const;
 
-const Unbuilt = (): null => null;
-
 export function MainTabs(): ReactNode {
   const { t } = useTranslation();
+  // Saves tickets for offline use without My Tickets having been opened.
+  useHeldTickets();
   const unread = useUnreadCount();
   const tabs = TABS.map((tab) => ({
     ...tab,
@@ -37,11 +38,7 @@ export function MainTabs(): ReactNode {
       )}
     >
       {TABS.map(({ name }) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={(routes[name]?.screen ?? Unbuilt) as ComponentType}
-        />
+        <Tab.Screen key={name} name={name} component={routes[name].screen as ComponentType} />
       ))}
     </Tab.Navigator>
   );

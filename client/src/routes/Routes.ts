@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 
 /** Each of a feature's screens, with the path that links to it. */
 export type Routes<Params extends ParamListBase> = {
-  [Name in keyof Params]?: {
+  [Name in keyof Params]: {
     path: string;
     screen: ComponentType<{ route: RouteProp<Params, Name> }>;
   };
