@@ -6,7 +6,7 @@ import { Button, Card, Loaded, Pill, Text } from '../../components';
 import { useConversation, useMessages } from '../../services/chat/conversations';
 import { useOutbox } from '../../services/chat/outbox';
 import { useAction, useCall } from '../../services/core/actions';
-import { UNSAVED } from '../../services/support/queues';
+import { UNSAVED } from '../../services/core/live';
 import { Composer } from '../chat/Composer';
 import { MessageList } from '../chat/MessageList';
 import { MessageSheet } from '../chat/MessageSheet';

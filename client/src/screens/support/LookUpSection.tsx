@@ -16,7 +16,7 @@ import {
 } from '../../components';
 import { useFormat } from '../../locales/format';
 import { useAnswer } from '../../services/core/actions';
-import { UNSAVED } from '../../services/support/queues';
+import { UNSAVED } from '../../services/core/live';
 import { ConsolePage } from '../admin/ConsolePage';
 import type { SectionProps } from '../admin/ConsoleSection';
 import { useAppNavigation } from '../navigation';

@@ -26,6 +26,9 @@ export interface LiveOptions {
   keepOffline?: boolean;
 }
 
+/** For other people's cases, which stay off an agent's device. */
+export const UNSAVED = { keepOffline: false };
+
 type Listen<Data> = (
   onData: (data: Data, metadata: SnapshotMetadata) => void,
   onError: (error: unknown) => void,

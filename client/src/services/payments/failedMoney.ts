@@ -2,12 +2,12 @@ import type { Payout, Refund } from '@footlight/domain';
 import { orderBy, query, where } from 'firebase/firestore';
 import { useCollections } from '../core/collections';
 import { combineLive } from '../core/combineLive';
+import { UNSAVED } from '../core/live';
 import { useLivePages, type LivePages } from '../core/livePages';
 
 export type FailedMoney = (Refund & { kind: 'refund' }) | (Payout & { kind: 'payout' });
 
 const PAGE = 50;
-const UNSAVED = { keepOffline: false };
 
 /** Support's queue, longest waiting first. */
 export function useFailedMoney(): Omit<LivePages<FailedMoney>, 'updatedAt'> {

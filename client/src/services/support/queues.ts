@@ -1,14 +1,12 @@
 import type { Conversation, Report } from '@footlight/domain';
 import { doc, orderBy, query, where } from 'firebase/firestore';
 import { useCollections } from '../core/collections';
-import { useLiveDoc, type Live } from '../core/live';
+import { useLiveDoc, type Live, UNSAVED } from '../core/live';
 import { useLivePages, type LivePages } from '../core/livePages';
 
 export const SUPPORT_QUEUES = ['waiting', 'answered', 'closed'] as const;
 export type SupportQueue = (typeof SUPPORT_QUEUES)[number];
 
-/** Other people's cases stay off an agent's device. */
-export const UNSAVED = { keepOffline: false };
 const PAGE = 50;
 
 export function useSupportQueue(queue: SupportQueue): LivePages<Conversation> {
