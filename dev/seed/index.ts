@@ -1,4 +1,5 @@
 import { indexAct } from '../../server/src/features/discover/indexAct';
+import { refreshOffer } from '../../server/src/features/events/offer';
 import type { Addresses } from '../addresses';
 import { LOGINS } from '../logins';
 import type { World } from '../world/world';
@@ -32,6 +33,8 @@ export async function fillMarketplace(world: World): Promise<void> {
   for (const step of STEPS) await step(world);
   for (const { id } of await world.collection('entertainerProfiles').listDocuments())
     await indexAct(world, id);
+  for (const { id } of await world.collection('events').listDocuments())
+    await refreshOffer(world, id);
 }
 
 /** Triggers are off meanwhile: thousands of past notifications would each start one. */

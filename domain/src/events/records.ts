@@ -42,6 +42,8 @@ export interface LiveEvent extends Span, Point {
   cell: string;
   /** The cheapest tier's, so that a list needs no tiers. */
   fromPriceCents: number | null;
+  /** The cheapest ticket still on sale, or why there is none. A trigger adds it with the first tier. */
+  offer?: number | 'soldOut' | 'closed';
   currency: string;
   publishedAt: Date | null;
   createdAt: Date;

@@ -4,8 +4,8 @@ import { useFormat } from '../../locales/format';
 import { useSearchArea } from '../../services/places/area';
 
 interface EventWords {
-  /** $25, or Free */
-  price(cents: number | null, currency: string): string;
+  /** $25, Free, or Sold out */
+  price(offer: LiveEvent['offer'] | null, currency: string): string;
   /** The Kiln · 2 km */
   venue(event: LiveEvent): string;
 }
@@ -18,7 +18,10 @@ export function useEventWords(): EventWords {
   const format = useFormat();
   const area = useSearchArea();
   return {
-    price: (cents, currency) => (cents ? format.price(cents, currency) : t('free')),
+    price(offer, currency) {
+      if (typeof offer === 'string') return t(`offer.${offer}`);
+      return offer ? format.price(offer, currency) : t('free');
+    },
     venue(event) {
       const km = area ? Math.max(1, Math.round(distanceKm(area.point, event))) : Infinity;
       const where = km <= NEARBY_KM ? t('km', { km }) : event.city.name;

@@ -4,7 +4,8 @@ import { cancelEvent } from './cancelEvent';
 import { duplicateEvent } from './duplicateEvent';
 import { endEvents } from './endEvents';
 import { inviteAct } from './inviteAct';
-import { followBooking } from './lineup';
+import { followAct, followBooking } from './lineup';
+import { closeOffers, followTier } from './offer';
 import { previewCancellation } from './previewCancellation';
 import { publishEvent } from './publishEvent';
 import { removeEvent } from './removeEvent';
@@ -27,6 +28,10 @@ export const events: Feature<'events'> = {
     withdrawInvitation,
     answerInvitation,
   },
-  jobs: { endEvents },
-  triggers: { lineupFollowsBooking: onWrite('bookings', followBooking) },
+  jobs: { endEvents, closeOffers },
+  triggers: {
+    lineupFollowsBooking: onWrite('bookings', followBooking),
+    lineupFollowsAct: onWrite('entertainerProfiles', followAct),
+    offerFollowsTier: onWrite('ticketTiers', followTier),
+  },
 };

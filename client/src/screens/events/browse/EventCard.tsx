@@ -15,6 +15,7 @@ export function EventCard({ event }: { event: LiveEvent }): ReactNode {
   const words = useEventWords();
   const navigation = useAppNavigation();
   const isRunning = eventPhase(event, useNow()) === 'running';
+  const offer = event.offer ?? event.fromPriceCents;
   const acts = event.lineup.map(({ stageName }) => stageName).join(', ');
   return (
     <Tappable onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}>
@@ -31,9 +32,9 @@ export function EventCard({ event }: { event: LiveEvent }): ReactNode {
               {event.title}
             </Text>
             <Text variant="caption">
-              {event.fromPriceCents ? `${t('from')} ` : ''}
+              {Number(offer) > 0 ? `${t('from')} ` : ''}
               <Text variant="card" tabular>
-                {words.price(event.fromPriceCents, event.currency)}
+                {words.price(offer, event.currency)}
               </Text>
             </Text>
           </View>

@@ -28,8 +28,8 @@ export function EventMap({ area, events, onMore }: Props): ReactNode {
   const towns = useMapTowns(area.city);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const selected = events.filter(({ id }) => selectedIds.includes(id));
-  const pins = events.map(({ id, lat, lng, title, posterKey, fromPriceCents, currency }) => {
-    const text = words.price(fromPriceCents, currency);
+  const pins = events.map(({ id, lat, lng, title, posterKey, offer, fromPriceCents, currency }) => {
+    const text = words.price(offer ?? fromPriceCents, currency);
     return { id, lat, lng, text, pictureKey: posterKey, label: `${title}, ${text}` };
   });
   return (
