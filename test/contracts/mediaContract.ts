@@ -2,7 +2,7 @@ import { MAX_PHOTO_BYTES, MAX_VIDEO_BYTES } from '@footlight/domain';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { plainPhoto } from '../../dev/world/verifications';
-import { movieHeaders } from '../support/movie';
+import { movieHeaders, webmHeaders } from '../support/movie';
 
 /**
  * What a MediaStore and its MediaVault must do together. `storeFor(uid)` is that person's store, and
@@ -92,6 +92,14 @@ export function mediaContract({ storeFor, fileOf, vault }) {
     await storeFor('owner').delete(key);
     await swap();
     expect(await vault.describe(key)).toBeNull();
+  });
+
+  test("a WebM video's length is read too", async () => {
+    const key = await upload('public/owner', webmHeaders(75), 'webm');
+    expect(await vault.describe(key)).toMatchObject({
+      contentType: 'video/webm',
+      durationSeconds: 75,
+    });
   });
 
   test("the vault deletes all of one person's files, and nobody else's", async () => {

@@ -15,3 +15,23 @@ export function movieHeaders(seconds) {
     box('moov', box('mvhd', header)),
   ]);
 }
+
+function element(id, ...parts) {
+  const content = Buffer.concat(parts);
+  return Buffer.concat([Buffer.from(id, 'hex'), Buffer.from([0x80 | content.length]), content]);
+}
+
+/** The same for WebM: its document type, then a segment's time scale and duration. */
+export function webmHeaders(seconds) {
+  const milliseconds = Buffer.alloc(8);
+  milliseconds.writeDoubleBE(seconds * 1000);
+  const info = element(
+    '1549a966',
+    element('2ad7b1', Buffer.from('0f4240', 'hex')),
+    element('4489', milliseconds),
+  );
+  return Buffer.concat([
+    element('1a45dfa3', element('4282', Buffer.from('webm'))),
+    element('18538067', info),
+  ]);
+}

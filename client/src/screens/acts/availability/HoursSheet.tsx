@@ -33,25 +33,31 @@ function TimesRow({
 }): ReactNode {
   const { t } = useTranslation('acts');
   const { from, until } = times;
+  const isOvernight = from !== null && until !== null && weeklyWindow(0, from, until).endMin > 1440;
   return (
-    <View className="gap-1">
-      <View className="-mr-2 flex-row items-end">
-        <View className="flex-1 flex-row gap-2">
-          {(['from', 'until'] as const).map((edge) => (
-            <View key={edge} className="flex-1">
-              <TimeField
-                label={t(`hours.${edge}`)}
-                value={times[edge]}
-                onChange={(minute) => onChange({ ...times, [edge]: minute })}
-              />
-            </View>
-          ))}
-        </View>
-        <IconButton icon="delete-outline" label={t('hours.remove')} onPress={onRemove} />
+    <View className="-mb-2">
+      <View className="flex-row gap-2">
+        {(['from', 'until'] as const).map((edge) => (
+          <View key={edge} className="flex-1">
+            <TimeField
+              label={t(`hours.${edge}`)}
+              value={times[edge]}
+              onChange={(minute) => onChange({ ...times, [edge]: minute })}
+            />
+          </View>
+        ))}
       </View>
-      {from !== null && until !== null && weeklyWindow(0, from, until).endMin > 1440 && (
-        <Text variant="caption">{t('hours.overnight')}</Text>
-      )}
+      <View className="flex-row items-center">
+        <Text variant="caption" className="flex-1">
+          {isOvernight && t('hours.overnight')}
+        </Text>
+        <IconButton
+          icon="delete-outline"
+          tone="muted"
+          label={t('hours.remove')}
+          onPress={onRemove}
+        />
+      </View>
     </View>
   );
 }
@@ -121,7 +127,7 @@ export function HoursSheet({
         onPress={() => setRows([...rows, rows.length > 0 ? AFTERNOON : EVENING])}
       />
       <Field label={t('hours.copy')}>
-        <View className="flex-row flex-wrap gap-x-1.5">
+        <View className="flex-row flex-wrap gap-x-1">
           {WEEKDAYS.filter((day) => day !== weekday).map((day) => (
             <Chip
               key={day}
