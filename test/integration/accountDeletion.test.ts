@@ -155,6 +155,34 @@ async function goOut(leaver, friend) {
   return own;
 }
 
+/** Works at one door, and is let in there. */
+async function workTheDoor({ id: uid }) {
+  const { id: eventId, promoterId, tiers } = await addEvent(world, { startAt: world.now() });
+  const { token } = await world.call(promoterId, 'door', 'invite', { eventId, label: 'Quilla' });
+  await world.call(uid, 'door', 'join', { eventId, token });
+  const [{ code }] = (await buyTickets(world, uid, tiers[0])).tickets;
+  await world.call(uid, 'door', 'scan', { eventId, code, key: randomUUID() });
+}
+
+async function meetSupport(leaver, admin, otherAct) {
+  await world.call(leaver.id, 'support', 'ask', {
+    key: randomUUID(),
+    body: `Call ${LEAVER.phone}`,
+  });
+  await world.call(admin.id, 'support', 'lookUp', { text: LEAVER.email });
+  for (const [reporter, subject] of [
+    [leaver, otherAct],
+    [otherAct, leaver],
+  ]) {
+    await world.call(reporter.id, 'support', 'report', {
+      targetType: 'profile',
+      targetId: subject.id,
+      reason: 'other',
+      note: 'Concerns Quilla',
+    });
+  }
+}
+
 test("afterwards no document, sign-in or file holds the person's details", async () => {
   const [admin, friend, otherAct] = await Promise.all([
     addVerified(world, 'admin'),
@@ -171,6 +199,8 @@ test("afterwards no document, sign-in or file holds the person's details", async
   await chat(friend.id, played, 'Hello Velvet Xylophone');
   const own = await goOut(leaver, friend);
   await world.call(leaver.id, 'events', 'invite', { eventId: own.id, actId: otherAct.id });
+  await workTheDoor(leaver);
+  await meetSupport(leaver, admin, otherAct);
 
   world.advance(20 * DAY);
   await world.sweep();
