@@ -1,5 +1,4 @@
 import { after, blurPosition, DAY, type Point, type WeeklyWindow } from '@footlight/domain';
-import { indexAct } from '../../server/src/features/discover/indexAct';
 import { LOGINS } from '../logins';
 import { addAct } from '../world/acts';
 import type { World } from '../world/world';
@@ -75,7 +74,6 @@ async function seedAct(world: World, act: SeededAct, turn: number): Promise<void
     .collection('users')
     .doc(id)
     .update({ avatarKey: await drawAvatar(world, act, turn) });
-  await indexAct(world, id);
 }
 
 export async function seedActs(world: World): Promise<void> {
