@@ -1,6 +1,5 @@
 import { build } from 'esbuild';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
-import { assembleRules } from './assembleRules';
 import { exportExpoApp } from './expo';
 import { prepareFunctionsBundle } from './functionsBundle';
 import { fromRoot } from './root';
@@ -29,7 +28,6 @@ function takeSourceMaps(platform: string): string[] {
 }
 
 async function buildAll(): Promise<void> {
-  assembleRules();
   const { metafile } = await build({
     ...prepareFunctionsBundle('server/src/index.ts', 'server/dist'),
     metafile: true,

@@ -1,9 +1,6 @@
 import { context as watchBundle } from 'esbuild';
-import { watch } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
-import { assembleRules } from '../../scripts/assembleRules';
 import { prepareFunctionsBundle } from '../../scripts/functionsBundle';
-import { fromRoot } from '../../scripts/root';
 import { createContext, type Context } from '../../server/src/core/context';
 import { sweep } from '../../server/src/jobs/sweep';
 import type { Addresses } from '../addresses';
@@ -40,7 +37,6 @@ export async function startBackend(
   lifetime.own({ stop: () => bundler.dispose() });
   await bundler.rebuild();
   await bundler.watch();
-  watch(fromRoot('server/rules'), assembleRules);
 
   const app = connectToEmulators(addresses);
   const { standIns } = lifetime.own(await startStandInServer({ addresses, app, dataFolder }));

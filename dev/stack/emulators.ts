@@ -1,6 +1,5 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import template from '../../firebase.dev.json';
-import { assembleRules } from '../../scripts/assembleRules';
 import { fromRoot } from '../../scripts/root';
 import { LOOPBACK, PROJECT_ID, type Addresses, type ServiceName } from '../addresses';
 import { startChild, type Child } from './child';
@@ -54,7 +53,6 @@ function writeCliHome(addresses: Addresses): string {
 
 export function startEmulators(options: EmulatorOptions): Child {
   const { addresses, functionsFolder, dataFolder, onLine } = options;
-  assembleRules();
   const config = writeConfig(options);
   const home = writeCliHome(addresses);
   const only = functionsFolder ? 'auth,firestore,functions' : 'auth,firestore';

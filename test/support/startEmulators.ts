@@ -1,9 +1,7 @@
 import { startEmulators } from '../../dev/stack/emulators';
-import { assembleRules } from '../../scripts/assembleRules';
 import { testStack } from './testStack';
 
 export default async function setup() {
-  assembleRules();
   const isRunning = await fetch(testStack.url('firestore')).then(
     ({ ok }) => ok,
     () => false,

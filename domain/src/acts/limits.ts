@@ -1,4 +1,4 @@
-/** server/rules/acts.rules holds the same numbers, and its tests compare the two. */
+/** server/firestore.rules holds the same numbers, and its tests compare the two. */
 export const ACT_LIMITS = {
   stageName: 60,
   categories: 3,

@@ -1,3 +1,0 @@
-    match /auditLog/{id} {
-      allow read: if isAdmin();
-    }

@@ -1,3 +1,0 @@
-    match /reviews/{id} {
-      allow read: if isUser(resource.data.authorId) || canSeeAct(resource.data.entertainerId);
-    }

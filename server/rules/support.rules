@@ -1,3 +1,0 @@
-    match /reports/{id} {
-      allow read: if isAdmin();
-    }
