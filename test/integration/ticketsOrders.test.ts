@@ -186,6 +186,14 @@ describe('money that arrives', () => {
     expect([(await sale.read('orders', id)).state, await sale.sold()]).toEqual(['paid', 1]);
   });
 
+  test('within the hold counts, though the tier has closed meanwhile', async () => {
+    const sale = await openSale({ salesEndAt: new Date('2027-05-01T16:01:00Z') });
+    const { id, paymentId } = await goToProvider(sale);
+    sale.world.advance(HOLD_TIME - 1);
+    await finishPayment(sale.world, paymentId);
+    expect(await sale.read('orders', id)).toMatchObject({ state: 'paid' });
+  });
+
   const salesEndAt = new Date('2027-05-02T00:00:00Z');
   test.each([
     ['soldOut', 1, ({ world, people, tier }) => holdTickets(world, people[1], tier)],

@@ -87,7 +87,7 @@ describe('a changed event', () => {
 
 describe('a cancelled event', () => {
   test('stops sales, ends holds, refunds what is left and tells every holder', async () => {
-    const { world, event, tier, people, change, read, all, told, sold, figures } = await openSale();
+    const { world, tier, people, change, read, all, told, sold, figures } = await openSale();
     const { id, tickets } = await buyTickets(world, people[0], tier, 3);
     await refundTickets(world, { orderId: id, ticketIds: [tickets[0].id] });
     await passOn(world, tickets[1], people[1]);

@@ -45,7 +45,7 @@ export function ClaimTicketScreen({ route }: ScreenProps<'ClaimTicket'>): ReactN
           <>
             <View className="items-center gap-2 px-4 py-5">
               <Avatar name={holderName} size={72} />
-              <Text variant="title" className="text-center">
+              <Text variant="title" className="max-w-[260px] text-center">
                 {isYours ? t('claim.yours') : t('claim.from', { name: holderName })}
               </Text>
               {!isYours && (

@@ -35,8 +35,8 @@ export function EventStub({
 }: PropsWithChildren<{ event: EventCopy; className?: string }>): ReactNode {
   const format = useFormat();
   return (
-    <Card isFlush className={className} style={{ boxShadow: undefined }}>
-      <Picture mediaKey={event.posterKey} className="aspect-[13/4]" />
+    <Card isFlush className={className}>
+      <Picture mediaKey={event.posterKey} className="aspect-[14/5]" />
       <View className="gap-0.5 px-4 pb-0.5 pt-3">
         <Text variant="section">{event.title}</Text>
         <Text variant="caption">

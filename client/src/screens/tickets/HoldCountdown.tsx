@@ -9,7 +9,7 @@ export function HoldCountdown({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('tickets');
   const remaining = order.holdEndsAt.getTime() - useNow(1000).getTime();
   const left = Math.min(HOLD_TIME, Math.max(0, remaining));
-  const tone = left < 2 * MINUTE ? 'accent-ink' : 'warn';
+  const tone = left < 2 * MINUTE ? 'accent-ink' : 'trust';
   return (
     <View className="gap-3">
       <View className="flex-row items-center gap-3">
