@@ -140,13 +140,8 @@ async function markOldNewsRead(world: World): Promise<void> {
 /** Gives the Member's and the entertainer's logins a booking in every state. */
 export async function seedStories(world: World): Promise<void> {
   const today = dayIn(world.now(), AUSTIN.timeZone);
-  // One act's bookings share its schedule, so they would only wait for each other.
-  const inTurn = async (stories: Story[]): Promise<void> => {
-    for (const story of stories) await playStory(world, story);
-  };
-  await Promise.all([
-    inTurn(entertainerStories(today)),
-    ...memberStories(today).map((story) => playStory(world, story)),
-  ]);
+  // One at a time: the emulator locks a whole collection for the query in an accept.
+  for (const story of [...entertainerStories(today), ...memberStories(today)])
+    await playStory(world, story);
   await markOldNewsRead(world);
 }

@@ -43,10 +43,10 @@ export function BookingBody({
       <BookingReview booking={booking} isWanted={nextTask(booking, side, now) === 'review'} />
       <Timeline booking={booking} viewer={side} now={now} />
       <Remarks booking={booking} />
-      {side === 'customer' && wasLetDown && hasTimeToRebook && <SimilarActs booking={booking} />}
       <PriceCard price={booking} side={side}>
         {!isOpen && !paymentId && <Text variant="caption">{t('price.notCharged')}</Text>}
       </PriceCard>
+      {side === 'customer' && wasLetDown && hasTimeToRebook && <SimilarActs booking={booking} />}
       <TermsNotice booking={booking} side={side} now={now} />
       {paymentId !== null &&
         side === 'entertainer' &&
@@ -56,7 +56,7 @@ export function BookingBody({
       {paymentId !== null && side === 'customer' && (
         <ListGroup>
           <ListRow
-            icon="receipt"
+            icon="receipt-text-outline"
             title={t('detail.receipt')}
             onPress={() => navigate('Receipt', { paymentId })}
           />

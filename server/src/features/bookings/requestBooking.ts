@@ -9,7 +9,6 @@ import {
   overlaps,
   type Booking,
 } from '@footlight/domain';
-import type { Transaction } from 'firebase-admin/firestore';
 import type { Call, Handler } from '../../core/feature';
 import { requireRole } from '../../core/guards';
 import { fixedId } from '../../core/ids';
@@ -27,29 +26,22 @@ async function requireOwnEvent(call: Call, eventId: string): Promise<void> {
   if (status === 'cancelled' || status === 'ended') throw bookingsRefusal('eventClosed');
 }
 
-async function refuseRepeats(
-  call: Call,
-  transaction: Transaction,
-  booking: Booking,
-): Promise<void> {
-  const waiting = await list(
+/** Spares the act's inbox. Nothing depends on it being exact, so it takes no locks. */
+async function refuseRepeats(call: Call, booking: Booking): Promise<void> {
+  const requests = await list(
     call
       .collection('bookings')
       .where('customerId', '==', booking.customerId)
       .where('entertainerId', '==', booking.entertainerId)
       .where('state', '==', 'requested')
       .limit(MAX_WAITING_WITH_ONE_ACT),
-    transaction,
+  );
+  const waiting = requests.filter(
+    (other) => other.id !== booking.id && bookingStateAt(other, call.now()) === 'requested',
   );
   if (waiting.length === MAX_WAITING_WITH_ONE_ACT)
     throw bookingsRefusal('tooManyWaiting', { limit: waiting.length });
-  if (
-    waiting.some(
-      (other) => overlaps(other, booking) && bookingStateAt(other, call.now()) === 'requested',
-    )
-  ) {
-    throw bookingsRefusal('alreadyRequested');
-  }
+  if (waiting.some((other) => overlaps(other, booking))) throw bookingsRefusal('alreadyRequested');
 }
 
 export const requestBooking: Handler<'bookings', 'request'> = async (call, input) => {
@@ -109,7 +101,7 @@ export const requestBooking: Handler<'bookings', 'request'> = async (call, input
     const { totalCents, currency } = booking;
     if (totalCents !== input.shownTotalCents)
       throw bookingsRefusal('priceChanged', { totalCents, currency });
-    await refuseRepeats(call, transaction, booking);
+    await refuseRepeats(call, booking);
     transaction.set(ref, booking);
     tellParties(call, transaction, booking, { entertainer: 'bookingRequested' });
   });

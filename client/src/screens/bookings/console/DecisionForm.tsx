@@ -8,7 +8,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { askToConfirm, Button, Card, FormText, Segments, Text } from '../../../components';
 import { useFormat } from '../../../locales/format';

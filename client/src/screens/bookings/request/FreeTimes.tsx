@@ -1,4 +1,12 @@
-import { DAY, HOUR, minuteIn, suggestGigs, type Day, type Span } from '@footlight/domain';
+import {
+  boundaryAt,
+  DAY,
+  HOUR,
+  minuteIn,
+  suggestGigs,
+  type Day,
+  type Span,
+} from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -38,6 +46,7 @@ export function FreeTimes({ day, spans, timeZone, minHours, chosen, onChoose }: 
       />
     );
 
+  const daytime = spans.filter(({ endAt }) => endAt > boundaryAt(day, MORNING, timeZone));
   const gigs = suggestGigs(spans, {
     day,
     timeZone,
@@ -50,7 +59,7 @@ export function FreeTimes({ day, spans, timeZone, minHours, chosen, onChoose }: 
         icon="clock-check-outline"
         tone="good"
         title={t('freeOn', { day: format.day(day) })}
-        text={spans.map(wordsFor).join(' · ')}
+        text={(daytime.length > 0 ? daytime : spans).map(wordsFor).join(' · ')}
       />
       <ScrollView
         horizontal
