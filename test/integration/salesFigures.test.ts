@@ -60,6 +60,7 @@ const MOVES = {
 
 function expectEverydayRefusal(error) {
   expect(error).toBeInstanceOf(Refusal);
+  expect(error.reason).not.toBe('malformed');
 }
 
 const steps = fc.array(
