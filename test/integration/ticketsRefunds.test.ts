@@ -103,6 +103,15 @@ describe('a cancelled event', () => {
     expect(await world.standIns.payments.totals()).toMatchObject({ refundedCents: 7500 });
   });
 
+  test('voids a payout that is waiting', async () => {
+    const { world, event, tier, people, change, all } = await openSale();
+    await buyTickets(world, people[0], tier);
+    await world.at(event.endAt).sweep();
+    await change({ status: 'cancelled' });
+    await unwindEvent(world, event.id);
+    expect(await all('payouts')).toMatchObject([{ state: 'void', amountCents: 0 }]);
+  });
+
   test('with 600 orders survives a crash, and three failed refunds wait for support', async () => {
     const sale = await openSale({ priceCents: 5000, quantity: 600 }, { buyers: 600 });
     const { world, event, tier, people, all } = sale;
