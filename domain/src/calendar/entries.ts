@@ -56,7 +56,11 @@ function bookingEntry(booking: Booking, uid: string): CalendarEntry {
   return entry(booking, {
     ...(booking.entertainerId === uid
       ? { kind: 'performance', title: booking.serviceTitle, detail: booking.customerName }
-      : { kind: 'booking', title: booking.stageName, detail: booking.serviceTitle }),
+      : {
+          kind: 'booking',
+          title: booking.stageName || booking.serviceTitle,
+          detail: booking.serviceTitle,
+        }),
     opens: { kind: 'bookings', id: booking.id },
     place: [booking.venueAddress, booking.venueCity.name].filter(Boolean).join(', '),
     pictureKey: booking.actThumbKey,

@@ -22,6 +22,7 @@ test.each([
 test.each([
   '2027-06-12, 18:00-21:30, 1,500.00',
   'budget 1500-2000',
+  '410 Alder Street, TX 78701-1234',
   'budget 800-1200 for 150 guests',
   'am 12.06.2027 18:00, 1.200,00 €, 10115 Berlin',
   'See you at 410 Alder Street @ 8. Thanks',

@@ -17,6 +17,8 @@ const DATES_TIMES_AND_PRICES = new RegExp(
     '(?<![\\d./])[0-3]?\\d[./][0-3]?\\d[./](?:20)?\\d\\d(?![./]?\\d)',
     '(?<!\\d)[0-2]?\\d:[0-5]\\d(?!\\d)',
     '(?<![\\d.,])\\d{1,3}(?:(?:,\\d{3})+\\.|(?:\\.\\d{3})+,)\\d\\d(?!\\d)',
+    // A state and its nine-digit postcode.
+    '\\b[A-Z]{2},? \\d{5}-\\d{4}(?!\\d)',
     // A range of round amounts, unless other digits lead into it.
     '(?<!\\d[\\s).-]{0,2})[1-9]\\d{0,3}[05]0 ?[-–] ?[1-9]\\d{0,3}[05]0(?![\\s.-]?\\d)',
   ].join('|'),

@@ -19,7 +19,9 @@ import { useAnswer } from '../../services/core/actions';
 import { UNSAVED } from '../../services/core/live';
 import { ConsolePage } from '../admin/ConsolePage';
 import type { SectionProps } from '../admin/ConsoleSection';
+import { usePartyName } from '../bookings/usePartyName';
 import { useAppNavigation } from '../navigation';
+import { RevokeButton } from '../verification/console/RevokeButton';
 
 function Found({
   findings: { user, bookings, orders },
@@ -30,6 +32,7 @@ function Found({
 }): ReactNode {
   const { t } = useTranslation('support');
   const format = useFormat();
+  const nameOf = usePartyName();
   const navigation = useAppNavigation();
   if (!user && bookings.length + orders.length === 0)
     return <EmptyState icon="magnify-close" title={t('lookUp.nothing')} body={t('lookUp.hint')} />;
@@ -56,6 +59,9 @@ function Found({
               ))}
             </View>
           </View>
+          {user.verification === 'verified' && (
+            <RevokeButton userId={user.id} name={user.displayName} />
+          )}
         </Card>
       )}
       {bookings.length > 0 && (
@@ -63,7 +69,7 @@ function Found({
           {bookings.map((booking) => (
             <ListRow
               key={booking.id}
-              title={`${booking.customerName} · ${booking.stageName}`}
+              title={`${nameOf(booking, 'customer')} · ${nameOf(booking, 'entertainer')}`}
               subtitle={format.span(booking, booking.timeZone)}
               value={format.money(booking.totalCents, booking.currency)}
               onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}

@@ -78,7 +78,8 @@ export const requestBooking: Handler<'bookings', 'request'> = async (call, input
       service,
       city,
       span,
-      venueAddress: input.street,
+      // With no country, a house number and a postcode aren't taken for a local phone number.
+      venueAddress: maskContacts(input.street, ''),
       eventType: input.eventType,
       note: maskContacts(input.note, (customer.city ?? city).country),
       eventId: input.eventId ?? null,
