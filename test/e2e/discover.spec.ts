@@ -131,9 +131,14 @@ test('a profile plays its video, is saved and shared, and starts a request from 
   await expect
     .poll(() => page.locator('video').evaluate((video) => video.currentTime))
     .toBeGreaterThan(0);
+  await expect(page.locator('video')).toBeVisible();
+  await expect(page.locator('video')).toBeInViewport({ ratio: 0.9 });
   await press(page, 'Previous');
   await expect(page.getByText('3 of 4')).toBeVisible();
   await expect(page.locator('video')).toHaveCount(0);
+  await press(page, 'Close');
+  await press(page, 'Open photo 1 of 4');
+  await expect(page.getByRole('img', { name: 'Low Tide, 1 of 4' })).toBeVisible();
   await press(page, 'Close');
 
   await press(page, 'Save Low Tide');

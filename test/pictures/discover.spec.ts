@@ -36,6 +36,7 @@ test("an act's profile", async ({ open }) => {
   await expect(page.getByRole('button', { name: 'Watch video' })).toBeVisible();
   await capture(page, 'act-profile');
   await press(page, 'Watch video');
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
   await capture(page, 'act-video');
   await press(page, 'Close');
   await page.getByRole('button', { name: /ID checked/ }).click();

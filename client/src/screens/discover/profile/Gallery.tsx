@@ -6,7 +6,8 @@ import { Icon, Pager, Picture, Tappable, Text } from '../../../components';
 import { usePublicGallery } from '../../../services/discover/profile';
 import { MediaViewer } from './MediaViewer';
 
-const TAG = 'flex-row items-center gap-1 rounded-full bg-scrim px-3 py-1.5';
+const FRAME = { aspectRatio: 3 / 2 };
+const TAG = 'flex-row items-center gap-1 rounded-full bg-night px-3 py-1.5';
 
 export function Gallery({ act }: { act: EntertainerProfile }): ReactNode {
   const { t } = useTranslation('discover');
@@ -15,7 +16,7 @@ export function Gallery({ act }: { act: EntertainerProfile }): ReactNode {
   const [opened, setOpened] = useState<number | null>(null);
   const firstVideo = items.findIndex(({ kind }) => kind === 'video');
   return (
-    <Picture mediaKey={act.coverKey} style={{ aspectRatio: 3 / 2 }}>
+    <Picture mediaKey={act.coverKey} style={FRAME}>
       {items.length > 0 && (
         <Pager
           className="flex-1"
@@ -26,7 +27,7 @@ export function Gallery({ act }: { act: EntertainerProfile }): ReactNode {
             <Tappable
               aria-label={t(`gallery.open.${kind}`, { number: position + 1, total: items.length })}
               onPress={() => setOpened(position)}
-              className="flex-1"
+              style={FRAME}
             >
               <Picture
                 mediaKey={kind === 'photo' ? key : thumbKey}

@@ -1,6 +1,6 @@
 import type { Media } from '@footlight/domain';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,6 +27,8 @@ interface Props {
 export function MediaViewer({ name, onClose, ...pages }: Props): ReactNode {
   const { t } = useTranslation(['discover', 'common']);
   const { top, bottom } = useSafeAreaInsets();
+  // In a browser, a page doesn't stretch to its track's height.
+  const [height, setHeight] = useState(0);
   const { items, index, onIndexChange } = pages;
   const placeOf = (position: number): string =>
     t('gallery.place', { number: position + 1, total: items.length });
@@ -47,22 +49,29 @@ export function MediaViewer({ name, onClose, ...pages }: Props): ReactNode {
             </Text>
             <IconButton icon="close" label={t('common:close')} onPress={onClose} />
           </View>
-          <Pager
-            {...pages}
+          <View
             className="flex-1"
-            renderItem={({ kind, key, thumbKey }, position) =>
-              kind === 'video' && position === index ? (
-                <PlayingVideo mediaKey={key} />
-              ) : (
-                <Picture
-                  fit="contain"
-                  mediaKey={kind === 'photo' ? key : thumbKey}
-                  label={`${name}, ${placeOf(position)}`}
-                  className="flex-1"
-                />
-              )
-            }
-          />
+            onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+          >
+            <Pager
+              {...pages}
+              className="flex-1"
+              renderItem={({ kind, key, thumbKey }, position) => (
+                <View style={{ height }}>
+                  {kind === 'video' && position === index ? (
+                    <PlayingVideo mediaKey={key} />
+                  ) : (
+                    <Picture
+                      fit="contain"
+                      mediaKey={kind === 'photo' ? key : thumbKey}
+                      label={`${name}, ${placeOf(position)}`}
+                      className="flex-1"
+                    />
+                  )}
+                </View>
+              )}
+            />
+          </View>
           <View
             className="flex-row items-center gap-3 px-2 pt-2"
             style={{ paddingBottom: bottom + 12 }}

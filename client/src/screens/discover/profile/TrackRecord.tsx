@@ -8,7 +8,12 @@ import { useActWords } from '../cards/useActWords';
 
 function Figure({ value, label }: { value: string; label: string }): ReactNode {
   return (
-    <View accessible role="group" aria-label={`${value} ${label}`} className="flex-1 items-center">
+    <View
+      accessible
+      role="group"
+      aria-label={`${value} ${label}`}
+      className="shrink grow items-center px-1"
+    >
       <Text variant="section" role="none" className="text-center">
         {value}
       </Text>
@@ -26,7 +31,7 @@ export function TrackRecord({ act }: { act: EntertainerProfile }): ReactNode {
   const { duration } = useTimeWords();
   const { ratingAvg, ratingCount, gigsPlayed, usualReplyMinutes } = act;
   return (
-    <Card className="flex-row">
+    <Card isFlush className="flex-row px-2 py-4">
       <Figure
         value={ratingCount > 0 ? `${average(ratingAvg)} ★` : t('new')}
         label={t('reviews.count', { count: ratingCount })}
