@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,6 +25,8 @@ interface Props extends PropsWithChildren {
   offlineText?: string;
 }
 
+// About where the shortest hero has left the buttons over it.
+const HERO_SCROLL = 160;
 const COLUMN = 'w-full max-w-column self-center';
 
 export function Screen({
@@ -42,6 +44,7 @@ export function Screen({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const [isPastHero, setIsPastHero] = useState(false);
   const bottom = isTab ? 0 : insets.bottom;
 
   const titleBar = !hero && (
@@ -86,6 +89,12 @@ export function Screen({
               keyboardShouldPersistTaps="handled"
               showsVerticalScrollIndicator={false}
               contentContainerClassName="grow"
+              scrollEventThrottle={32}
+              onScroll={
+                hero
+                  ? ({ nativeEvent }) => setIsPastHero(nativeEvent.contentOffset.y > HERO_SCROLL)
+                  : undefined
+              }
             >
               {hero}
               <View className={`grow gap-3 px-4 pb-6 ${hero ? 'pt-3' : 'pt-1'}`}>{children}</View>
@@ -95,6 +104,9 @@ export function Screen({
           )}
           {hero && (
             <>
+              {isPastHero && (
+                <View className="absolute inset-x-0 top-0 h-[68px] border-b border-tint bg-canvas" />
+              )}
               <View className="absolute left-4 top-3">
                 <BackButton look="overPicture" onPress={onBack} />
               </View>
