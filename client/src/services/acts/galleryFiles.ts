@@ -37,7 +37,11 @@ export async function galleryFiles(
     throw commonRefusal('fileTooLarge', { megabytes: MAX_VIDEO_BYTES / 2 ** 20 });
   requireShortVideo(seconds);
   return {
-    main: { file: { uri, contentType: mimeType }, key: newKey(ending), weight: 0.9 },
+    main: {
+      file: { uri: await media.videoWithoutLocation(uri), contentType: mimeType },
+      key: newKey(ending),
+      weight: 0.9,
+    },
     // A video whose frame can't be read still plays; its tile shows the stage lights.
     thumb: await media
       .videoFrame(uri, Math.min(1, seconds / 2))
