@@ -1,4 +1,10 @@
-import { ticketIdsOf, type Order, type Ticket, type TicketTier, type User } from '@footlight/domain';
+import {
+  ticketIdsOf,
+  type Order,
+  type Ticket,
+  type TicketTier,
+  type User,
+} from '@footlight/domain';
 import { randomUUID } from 'node:crypto';
 import { load } from '../../server/src/core/read';
 import { pay } from './payments';

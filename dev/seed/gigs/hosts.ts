@@ -27,16 +27,14 @@ export function seedHosts(world: World): Promise<User[]> {
   const lastYear = world.at(after(world.now(), -365 * DAY));
   return Promise.all(
     NAMES.flatMap(([city, names]) =>
-      names
-        .split(', ')
-        .map((displayName, index) =>
-          addPerson(lastYear, {
-            id: hostId(displayName),
-            displayName,
-            city,
-            verification: index % 2 ? 'none' : 'verified',
-          }),
-        ),
+      names.split(', ').map((displayName, index) =>
+        addPerson(lastYear, {
+          id: hostId(displayName),
+          displayName,
+          city,
+          verification: index % 2 ? 'none' : 'verified',
+        }),
+      ),
     ),
   );
 }

@@ -17,13 +17,11 @@ export const departure: Departure = {
     for await (const page of pagesOf(conversations.where('agentId', '==', uid))) {
       await Promise.all(
         page.map(({ id, supportState }) =>
-          conversations
-            .doc(id)
-            .update({
-              agentId: null,
-              agentName: null,
-              supportState: supportState === 'taken' ? 'waiting' : supportState,
-            }),
+          conversations.doc(id).update({
+            agentId: null,
+            agentName: null,
+            supportState: supportState === 'taken' ? 'waiting' : supportState,
+          }),
         ),
       );
     }

@@ -14,7 +14,8 @@ function updatePage(context: Context, eventId: string, page: Ticket[]): Promise<
     // Read with each page, so that of two quick edits the later one wins.
     const event = eventCopyOf(await load(context.collection('events').doc(eventId), transaction));
     const stale = page.filter((ticket) => !isDeepStrictEqual(ticket.event, event));
-    for (const { id } of stale) transaction.update(context.collection('tickets').doc(id), { event });
+    for (const { id } of stale)
+      transaction.update(context.collection('tickets').doc(id), { event });
     for (const id of new Set(stale.map(({ orderId }) => orderId))) {
       transaction.update(context.collection('orders').doc(id), { event });
     }
@@ -46,7 +47,11 @@ export const resumeAnnouncements: Job = (context) =>
     context.collection('events').where('changedAt', '>', after(context.now(), -CATCH_UP_TIME)),
     async ({ id, changedAt }) => {
       const [stalest] = await list(
-        context.collection('tickets').where('eventId', '==', id).orderBy('event.changedAt').limit(1),
+        context
+          .collection('tickets')
+          .where('eventId', '==', id)
+          .orderBy('event.changedAt')
+          .limit(1),
       );
       if (stalest && !isDeepStrictEqual(stalest.event.changedAt, changedAt)) {
         await announceEventChange(context, id);

@@ -44,7 +44,9 @@ async function decide(
   const event = stored(eventRef);
   const earlierOrders = await findAll(
     transaction,
-    entries.flatMap(({ latestRef }) => stored(latestRef)?.orderId ?? []).map((id) => orders.doc(id)),
+    entries
+      .flatMap(({ latestRef }) => stored(latestRef)?.orderId ?? [])
+      .map((id) => orders.doc(id)),
   );
   const seating = await readSeating(context, transaction, {
     wanted: [...requests, ...earlierOrders.map(({ tierId }) => ({ tierId, qty: 0 }))],

@@ -51,7 +51,9 @@ export async function readSeating(
       .where('holdEndsAt', '<=', context.now())
       .limit(seats + spared.length)
       .get();
-    const refs = docs.map(({ ref }) => ref).filter((ref) => !spared.some(({ id }) => id === ref.id));
+    const refs = docs
+      .map(({ ref }) => ref)
+      .filter((ref) => !spared.some(({ id }) => id === ref.id));
     lapsed.push(...(await findAll(transaction, refs)));
     // Someone else may have released expired holds between the two reads.
     if (isOptimistic) snapshots = await readTiers();
