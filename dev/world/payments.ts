@@ -1,8 +1,8 @@
 import { SEND_RETRY_DELAYS, type Outgoing, type Payment, type Purchase } from '@footlight/domain';
 import { load } from '../../server/src/core/read';
 import { sendPayouts, sendRefunds } from '../../server/src/features/payments/jobs';
-import { settlePayment } from '../../server/src/features/payments/settlePayment';
-import { chargeIdOf } from '../standIns/money/LocalPayments';
+import { receiveWebhook } from '../../server/src/features/payments/receiveWebhook';
+import { chargeIdOf, webhookAbout } from '../standIns/money/LocalPayments';
 import type { World } from './world';
 
 /** Goes as far as the provider's page, and returns the payment's id. */
@@ -24,14 +24,15 @@ export function finishAtProvider(
   return world.standIns.payments.finish(chargeIdOf(paymentId), outcome);
 }
 
-/** The payer finishes at the provider, and the server settles it as it would for a webhook. */
+/** The payer finishes at the provider, and its webhook arrives. */
 export async function finishPayment(
   world: World,
   paymentId: string,
   outcome?: 'paid' | 'failed',
 ): Promise<Payment> {
   await finishAtProvider(world, paymentId, outcome);
-  return settlePayment(world, await load(world.collection('payments').doc(paymentId)));
+  await receiveWebhook(world, webhookAbout(chargeIdOf(paymentId)));
+  return load(world.collection('payments').doc(paymentId));
 }
 
 export async function pay(

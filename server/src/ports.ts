@@ -8,6 +8,8 @@ export interface Money {
 export interface PaymentRequest extends Money {
   /** Ours, and the idempotency key: asking again with it returns the same payment. */
   reference: string;
+  /** Up to 400 characters of ids, to keep with the payment and hand back from `readWebhook`. */
+  memo: string;
   description: string;
   returnUrl: string;
 }
@@ -25,8 +27,8 @@ export interface PaymentGateway {
   createPayment(request: PaymentRequest): Promise<{ gatewayId: string; url: string }>;
   getStatus(gatewayId: string): Promise<PaymentStatus>;
   refund(request: Money & { gatewayId: string; idempotencyKey: string }): Promise<void>;
-  /** The `reference` that a webhook is about. Its claims aren't trusted: the status is asked for. */
-  readWebhook(call: WebhookCall): Promise<string | null>;
+  /** The payment that a webhook is about. Its claims aren't trusted: the status is asked for. */
+  readWebhook(call: WebhookCall): Promise<{ gatewayId: string; memo: string } | null>;
 }
 
 export interface PayoutGateway {

@@ -18,6 +18,7 @@ export function describePaymentGateway(name: string, sandbox: PaymentSandbox) {
     const request = {
       ...money,
       reference: randomUUID(),
+      memo: randomUUID().padEnd(400, ' id'),
       description: 'Club set',
       returnUrl: 'footlight://checkout',
     };
@@ -69,11 +70,12 @@ export function describePaymentGateway(name: string, sandbox: PaymentSandbox) {
       await expect(refund((await charge()).gatewayId, 1)).rejects.toThrow();
     });
 
-    test('a webhook names our reference, and anything else names none', async () => {
+    test('a webhook names the payment and its memo, and anything else names none', async () => {
       const { gatewayId, request } = await charge('paid');
-      expect(await gateway.readWebhook(await sandbox.webhookAbout(gatewayId))).toBe(
-        request.reference,
-      );
+      expect(await gateway.readWebhook(await sandbox.webhookAbout(gatewayId))).toEqual({
+        gatewayId,
+        memo: request.memo,
+      });
       expect(
         await gateway.readWebhook({ headers: {}, body: 'hello' }).catch(() => null),
       ).toBeNull();

@@ -33,6 +33,17 @@ describe.concurrent('paying', () => {
     },
   );
 
+  test('a webhook cannot credit one paid charge to another payment', async () => {
+    const { world, paymentId, gateway, stateNow } = await atProvider();
+    const other = await gateway.createPayment({
+      ...(await gateway.charge(chargeIdOf(paymentId))),
+      reference: 'other',
+    });
+    await gateway.finish(other.gatewayId, 'paid');
+    await receiveWebhook(world, webhookAbout(other.gatewayId));
+    expect(await stateNow()).toBe('accepted');
+  });
+
   test('all three at once, and again, take the money once', async () => {
     const { world, paymentId, ways, gateway, stateNow } = await atProvider();
     await finishAtProvider(world, paymentId);

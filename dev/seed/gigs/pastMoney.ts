@@ -18,6 +18,7 @@ export async function recordPastMoney(
   const { currency } = bill;
   const charge = await payments.createPayment({
     reference: id,
+    memo: '',
     description: bill.title,
     amountCents: bill.amountCents,
     currency,

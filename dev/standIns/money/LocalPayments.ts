@@ -60,8 +60,10 @@ export class LocalPayments
     });
   }
 
-  async readWebhook({ body }: WebhookCall): Promise<string | null> {
-    return this.state.charges[new URLSearchParams(body).get('charge') ?? '']?.reference ?? null;
+  async readWebhook({ body }: WebhookCall): Promise<{ gatewayId: string; memo: string } | null> {
+    const gatewayId = new URLSearchParams(body).get('charge') ?? '';
+    const memo = this.state.charges[gatewayId]?.memo;
+    return memo ? { gatewayId, memo } : null;
   }
 
   async charge(gatewayId: string): Promise<Charge> {

@@ -4,6 +4,7 @@ import type { Handler } from '../../core/feature';
 import { requireAppUrl } from '../../core/guards';
 import { askProvider } from './askProvider';
 import { findAttempts, progressOf } from './attempts';
+import { writeMemo } from './memo';
 import { payables } from './payables';
 import { settlePayment } from './settlePayment';
 
@@ -24,6 +25,7 @@ export const createPayment: Handler<'payments', 'createPayment'> = async (
   const { gatewayId, url } = await askProvider(
     gateway.createPayment({
       reference: id,
+      memo: writeMemo({ ...bill, id, purchase }),
       description: `${bill.title} · ${bill.itemName}`,
       amountCents: bill.amountCents,
       currency: bill.currency,

@@ -1,15 +1,21 @@
-import type { NoticeKind, Payment, ReturnCause } from '@footlight/domain';
+import { commonRefusal, type NoticeKind, type Payment, type ReturnCause } from '@footlight/domain';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { Context } from '../../core/context';
 import { notify } from '../../core/notify';
 import type { PaymentStatus } from '../../ports';
+import { writeMemo, type PaymentMemo } from './memo';
 import type { Settlement } from './payable';
 import { payables } from './payables';
 import { paymentNotice } from './paymentNotice';
 import { queueRefund } from './refunds';
 
-export interface Outcome {
-  payment: Payment;
+/** A payment as a caller describes it. */
+export type ClaimedPayment = PaymentMemo &
+  Pick<Payment, 'gatewayId'> &
+  Partial<Pick<Payment, 'state'>>;
+
+export interface Outcome<Known = Payment> {
+  payment: Known;
   status: PaymentStatus;
 }
 
@@ -24,6 +30,13 @@ const RETURN_NOTICES: Record<ReturnCause, NoticeKind> = {
   alreadyPaid: 'paymentRepeated',
   wrongAmount: 'paymentMismatched',
 };
+
+/** Otherwise a forged webhook could credit one paid charge to another payment. */
+function asClaimed(stored: Payment | null, claimed: ClaimedPayment): Payment {
+  if (!stored || stored.gatewayId !== claimed.gatewayId || writeMemo(stored) !== writeMemo(claimed))
+    throw commonRefusal('notFound');
+  return stored;
+}
 
 function isNews({ payment, status }: Outcome): boolean {
   return payment.state !== 'paid' && payment.state !== status.state;
@@ -81,7 +94,10 @@ function record(
 }
 
 /** Records what the provider said about one group's payments, with one read and one commit. */
-export async function recordOutcomes(context: Context, outcomes: Outcome[]): Promise<Recorded[]> {
+export async function recordOutcomes(
+  context: Context,
+  outcomes: Outcome<ClaimedPayment>[],
+): Promise<Recorded[]> {
   if (!outcomes[0]) return [];
   const payable = payables[outcomes[0].payment.purchase.kind];
   const payments = context.collection('payments');
@@ -92,7 +108,7 @@ export async function recordOutcomes(context: Context, outcomes: Outcome[]): Pro
   return context.db.runTransaction(async (transaction) => {
     const stored = await readTogether(transaction, refs);
     const current = outcomes.map(({ payment, status }) => ({
-      payment: stored(payments.doc(payment.id)) ?? payment,
+      payment: asClaimed(stored(payments.doc(payment.id)), payment),
       status,
     }));
     const settlement: Settlement = { paid: [], failed: [], stored };
