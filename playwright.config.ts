@@ -27,6 +27,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
+    { name: 'journeys', testDir: 'test/journeys', timeout: 300_000 },
     { name: 'seed', testDir: 'test/pictures', testMatch: 'seed.setup.ts', timeout: 600_000 },
     { name: 'pictures', testDir: 'test/pictures', dependencies: ['seed'] },
   ],
