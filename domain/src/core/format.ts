@@ -1,6 +1,7 @@
+import { getDateTimeFormat, getNumberFormat } from './intl';
 import { formatMoney } from './money';
 import type { Details } from './refusal';
-import { DAY, MINUTE, minuteIn, type Day, type Span } from './time';
+import { DAY, dayIn, MINUTE, minuteIn, type Day, type Span } from './time';
 
 /** Money and times in people's words. A zone left out is the reader's; another zone is named. */
 export interface Format {
@@ -26,34 +27,34 @@ export interface Format {
 
 const DATE = { weekday: 'short', day: 'numeric', month: 'short' } as const;
 const TIME = { hour: 'numeric', minute: '2-digit' } as const;
-const formatters = new Map<string, Intl.DateTimeFormat>();
 
-export function createFormat(locale: string, timeZone: string): Format {
-  function show(instant: Date, zone: string, parts: Intl.DateTimeFormatOptions): string {
-    const key = JSON.stringify([locale, zone, parts]);
-    const formatter =
-      formatters.get(key) ?? new Intl.DateTimeFormat(locale, { ...parts, timeZone: zone });
-    formatters.set(key, formatter);
-    return formatter.format(instant);
-  }
+/** With `now`, a date outside the current year shows its year by default. */
+export function createFormat(locale: string, timeZone: string, now?: Date): Format {
+  const currentYear = now && dayIn(now, timeZone).slice(0, 4);
+  const getDefaultParts = (day: Day): Intl.DateTimeFormatOptions =>
+    currentYear && !day.startsWith(currentYear) ? { ...DATE, year: 'numeric' } : DATE;
+
+  const formatInstant = (instant: Date, zone: string, parts: Intl.DateTimeFormatOptions): string =>
+    getDateTimeFormat(locale, { ...parts, timeZone: zone }).format(instant);
 
   const format: Format = {
     locale,
     timeZone,
     money: (cents, currency) => formatMoney(cents, locale, currency),
     price: (cents, currency) => formatMoney(cents, locale, currency, true),
-    number: (value, options) => value.toLocaleString(locale, options),
-    date: (instant, zone = timeZone, parts = DATE) => show(instant, zone, parts),
-    day: (day, parts = DATE) => show(new Date(day), 'UTC', parts),
+    number: (value, options) => getNumberFormat(locale, options).format(value),
+    date: (instant, zone = timeZone, parts = getDefaultParts(dayIn(instant, zone))) =>
+      formatInstant(instant, zone, parts),
+    day: (day, parts = getDefaultParts(day)) => formatInstant(new Date(day), 'UTC', parts),
     time(instant, zone = timeZone) {
       const differs = minuteIn(instant, zone) !== minuteIn(instant, timeZone);
-      return show(instant, zone, differs ? { ...TIME, timeZoneName: 'short' } : TIME);
+      return formatInstant(instant, zone, differs ? { ...TIME, timeZoneName: 'short' } : TIME);
     },
-    clock: (minute) => show(new Date(minute * MINUTE), 'UTC', TIME),
+    clock: (minute) => formatInstant(new Date(minute * MINUTE), 'UTC', TIME),
     dateTime: (instant, zone) => `${format.date(instant, zone)}, ${format.time(instant, zone)}`,
     span({ startAt, endAt }, zone = timeZone) {
       const end = endAt.getTime() - startAt.getTime() < DAY ? format.time : format.dateTime;
-      return `${format.date(startAt, zone)}, ${show(startAt, zone, TIME)} – ${end(endAt, zone)}`;
+      return `${format.date(startAt, zone)}, ${formatInstant(startAt, zone, TIME)} – ${end(endAt, zone)}`;
     },
     details(details) {
       const word = (name: string, value: Details[string]): string => {

@@ -1,6 +1,8 @@
+import { getNumberFormat } from './intl';
+
 /** 2 for dollars, 0 for yen. */
 export function currencyDigits(currency: string): number {
-  const format = new Intl.NumberFormat('en', { style: 'currency', currency });
+  const format = getNumberFormat('en', { style: 'currency', currency });
   return format.resolvedOptions().maximumFractionDigits ?? 2;
 }
 
@@ -16,7 +18,7 @@ export function formatMoney(
     compact && Number.isInteger(amount)
       ? { minimumFractionDigits: 0, maximumFractionDigits: 0 }
       : {};
-  return new Intl.NumberFormat(locale, { style: 'currency', currency, ...digits }).format(amount);
+  return getNumberFormat(locale, { style: 'currency', currency, ...digits }).format(amount);
 }
 
 function withoutCurrency(text: string, locale: string, currency: string): string {
@@ -44,7 +46,7 @@ export function parseAmount(text: string, locale: string, currency: string): num
   const typed = text.normalize('NFKC').trim().toUpperCase();
   const bare = withoutCurrency(typed, locale, currency).replace(/[.,][-–]$/, '');
   const digits = currencyDigits(currency);
-  const usesComma = new Intl.NumberFormat(locale).format(1.5).includes(',');
+  const usesComma = getNumberFormat(locale).format(1.5).includes(',');
   const local = readNumber(bare, usesComma ? ',' : '.', digits);
   // One or two digits after a mark can't be a thousands group, so the mark is a decimal one.
   return (

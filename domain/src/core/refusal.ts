@@ -38,6 +38,7 @@ export const commonRefusal = refusalsOf('common', [
   'malformed',
   'tooLarge',
   'tooFast',
+  'quotaExceeded',
   'notSetUp',
   'notVerified',
   'fileMissing',

@@ -1,4 +1,4 @@
-import { dayIn, shiftDay, weekdayOf, type Day } from '@footlight/domain';
+import { dayIn, firstOfMonth, shiftDay, weekdayOf, type Day } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../locales/format';
@@ -88,33 +88,37 @@ export function MonthGrid({
 }: Props): ReactNode {
   const format = useFormat();
   const today = dayIn(useNow(), format.timeZone);
-  const firstOf = (day: Day): Day => `${day.slice(0, 8)}01`;
-  const nameOf = (day: Day): string => format.day(day, { month: 'long', year: 'numeric' });
-  const first = firstOf(month);
-  const [previous, next] = [firstOf(shiftDay(first, -1)), firstOf(shiftDay(first, 31))];
-  const weekStart = /^en(-US|-CA)?$/.test(format.locale) ? 0 : 1;
-  const lead = (weekdayOf(first) - weekStart + 7) % 7;
-  const week = (index: number): Day[] =>
-    [0, 1, 2, 3, 4, 5, 6].map((offset) => shiftDay(first, index * 7 + offset - lead));
+  const formatMonth = (day: Day): string => format.day(day, { month: 'long', year: 'numeric' });
+  const first = firstOfMonth(month);
+  const [previous, next] = [firstOfMonth(shiftDay(first, -1)), firstOfMonth(shiftDay(first, 31))];
+  // Android appends regional preferences to the locale, as in en-US-u-mu-celsius.
+  const weekStart = /^en(-US|-CA)?($|-u-)/.test(format.locale) ? 0 : 1;
+  const leadingDayCount = (weekdayOf(first) - weekStart + 7) % 7;
+  const getWeek = (index: number): Day[] =>
+    [0, 1, 2, 3, 4, 5, 6].map((offset) => shiftDay(first, index * 7 + offset - leadingDayCount));
   const weeks = [0, 1, 2, 3, 4, 5]
-    .map(week)
-    .filter((days) => days.some((day) => firstOf(day) === first));
+    .map(getWeek)
+    .filter((days) => days.some((day) => firstOfMonth(day) === first));
   return (
     <Card isFlush className="p-2">
       <View className="flex-row items-center pl-2">
         <Text variant="card" aria-live="polite" className="flex-1">
-          {nameOf(first)}
+          {formatMonth(first)}
         </Text>
         <IconButton
           icon="chevron-left"
-          label={nameOf(previous)}
+          label={formatMonth(previous)}
           disabled={first <= earliest}
           onPress={() => onMonthChange(previous)}
         />
-        <IconButton icon="chevron-right" label={nameOf(next)} onPress={() => onMonthChange(next)} />
+        <IconButton
+          icon="chevron-right"
+          label={formatMonth(next)}
+          onPress={() => onMonthChange(next)}
+        />
       </View>
       <View aria-hidden className="flex-row py-1">
-        {week(0).map((day) => (
+        {getWeek(0).map((day) => (
           <Text key={day} variant="caption" numberOfLines={1} className="flex-1 text-center">
             {format.day(day, { weekday: 'short' })}
           </Text>
@@ -123,7 +127,7 @@ export function MonthGrid({
       {weeks.map((days) => (
         <View key={days[0]} className="flex-row">
           {days.map((day) =>
-            firstOf(day) === first ? (
+            firstOfMonth(day) === first ? (
               <DayCell
                 key={day}
                 day={day}

@@ -2,11 +2,11 @@ import type { CheckoutPlatform } from '../types/checkout';
 
 export const checkout: CheckoutPlatform = {
   // The same tab, because a window opened after waiting for the server is blocked as a pop-up.
-  visitProvider: (url, returnUrl) =>
+  visitProvider: (url, returnUrl, dismissUrl = returnUrl) =>
     new Promise((resolve) => {
-      addEventListener('pageshow', ({ persisted }) => persisted && resolve());
+      addEventListener('pageshow', ({ persisted }) => persisted && resolve('dismissed'));
       // The browser's Back then counts as returning, and doesn't send the person off again.
-      history.replaceState(history.state, '', returnUrl);
+      history.replaceState(history.state, '', dismissUrl);
       location.assign(url);
     }),
 };
