@@ -1,12 +1,19 @@
-import { HOUR } from '@footlight/domain';
+import { after, HOUR } from '@footlight/domain';
 import { describe, expect, test } from 'vitest';
 import { AUSTIN } from '../../dev/world/cities';
 import { addEvent } from '../../dev/world/events';
 import { finishPayment, pay, startPayment } from '../../dev/world/payments';
+import { MAX_UPCOMING_GIGS } from '../../server/src/features/bookings/acceptBooking';
 import { between, bookingScene, june } from '../support/bookingScene';
 
 const refused = (attempt, reason) => expect(attempt).rejects.toMatchObject({ reason });
 const purchase = ({ id }) => ({ kind: 'booking', id });
+
+const blockDate = (world, act, date) =>
+  world
+    .collection('blockedDates')
+    .doc(`${act.id}_${date}`)
+    .set({ entertainerId: act.id, date, reason: null });
 
 describe.concurrent('a request', () => {
   test('freezes the price, masks the note, tells the act and is made once however often it is sent', async () => {
@@ -30,6 +37,12 @@ describe.concurrent('a request', () => {
       reason: 'priceChanged',
       details: { totalCents: 46200 },
     });
+  });
+
+  test("masks contact details in its copy of the service's title", async () => {
+    const { book } = await bookingScene({ service: { title: 'Club set, call 212-555-0142' } });
+
+    expect((await book('requested')).serviceTitle).toBe('Club set, call •••');
   });
 
   test('is refused with its own reason for each broken limit, and leaves nothing behind', async () => {
@@ -124,6 +137,39 @@ describe.concurrent('answering', () => {
     const next = await book('requested', between('12T22:30', '12T23:30'));
     await world.collection('schedules').doc(act.id).update({ gapMinutes: 90 });
     await refused(step(act, 'accept', next), 'slotTaken');
+  });
+
+  test.each(['2027-06-12', '2027-06-13'])(
+    'an overnight request stays open but cannot be accepted once %s is blocked',
+    async (date) => {
+      const { world, act, book, step, reload } = await bookingScene();
+      const booking = await book('requested', between('12T23:00', '13T02:00'));
+      await blockDate(world, act, date);
+
+      await refused(step(act, 'accept', booking), 'dateBlocked');
+      expect((await reload(booking)).state).toBe('requested');
+    },
+  );
+
+  test('a request that ends as a blocked date begins can be accepted', async () => {
+    const { world, act, book, step, reload } = await bookingScene();
+    const booking = await book('requested', between('12T21:00', '13T00:00'));
+    await blockDate(world, act, '2027-06-13');
+
+    await step(act, 'accept', booking);
+    expect((await reload(booking)).state).toBe('accepted');
+  });
+
+  test("accepting is refused when the schedule's busy list is full", async () => {
+    const { world, act, book, step } = await bookingScene();
+    const booking = await book('requested');
+    const busy = Array.from({ length: MAX_UPCOMING_GIGS }, (_, index) => ({
+      startAt: after(june('20T00:00'), index * HOUR),
+      endAt: after(june('20T01:00'), index * HOUR),
+    }));
+    await world.collection('schedules').doc(act.id).update({ busy });
+
+    await refused(step(act, 'accept', booking), 'scheduleFull');
   });
 
   test('only the act answers, and a declined or withdrawn request says so', async () => {

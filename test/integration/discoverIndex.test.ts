@@ -6,6 +6,7 @@ import { shelveCrowd } from '../../dev/world/crowd';
 import { list } from '../../server/src/core/read';
 import { departure } from '../../server/src/features/discover/departure';
 import { indexAct } from '../../server/src/features/discover/indexAct';
+import { ACTS_PER_PAGE } from '../../server/src/features/discover/searchActs';
 import { actsAround, ROWS_PER_SHELF } from '../../server/src/features/discover/shelves';
 import { newWorld } from '../support/world';
 
@@ -85,7 +86,10 @@ test('a search through many acts that all fall away stops, and can be continued'
   const act = await addAct(world, { id: 'zed' });
   await shelveCrowd(
     world,
-    times(200, (number) => ({ profile: { ...act, id: `gone${number}` }, rules: [] })),
+    times(10 * ACTS_PER_PAGE, (number) => ({
+      profile: { ...act, id: `gone${number}` },
+      rules: [],
+    })),
   );
   await indexAct(world, act.id);
   const search = (after) => world.call(act.id, 'discover', 'search', { near: NEW_YORK, after });

@@ -38,6 +38,6 @@ for (const [name, device] of Object.entries(DEVICES)) {
 test('a first visit to the studio', async ({ world, open }) => {
   const newcomer = await addPerson(world, { roles: ['member', 'entertainer'], city: AUSTIN });
   const page = await open(newcomer.id, '/studio');
-  await expect(shown(page, '0 of 5 done')).toBeVisible();
+  await expect(shown(page, '0 of 6 done')).toBeVisible();
   await capture(page, 'studio-first-visit');
 });

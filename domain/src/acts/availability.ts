@@ -4,7 +4,6 @@ import {
   DAY,
   dayIn,
   HOUR,
-  MINUTE,
   overlaps,
   shiftDay,
   spanOfDay,
@@ -13,13 +12,13 @@ import {
   type Span,
 } from '../core';
 import type { Schedule } from './records';
-import { cutSpans, joinSpans } from './spans';
+import { cutSpans, joinSpans, padSpan } from './spans';
 
 /** How far ahead a booking must start. */
 export const LEAD_TIME = 24 * HOUR;
 
 type Hours = Pick<Schedule, 'rules' | 'blockedDates' | 'timeZone'>;
-type Diary = Omit<Schedule, 'id'>;
+type ScheduleData = Omit<Schedule, 'id'>;
 
 /** The weekly hours as instants, less blocked days, on every day that can reach into the span. */
 function openSpans({ rules, blockedDates, timeZone }: Hours, { startAt, endAt }: Span): Span[] {
@@ -42,12 +41,8 @@ function openSpans({ rules, blockedDates, timeZone }: Hours, { startAt, endAt }:
   );
 }
 
-function takenSpans({ busy, gapMinutes }: Diary): Span[] {
-  const gap = gapMinutes * MINUTE;
-  return busy.map(({ startAt, endAt }) => ({
-    startAt: after(startAt, -gap),
-    endAt: after(endAt, gap),
-  }));
+function getBusySpans({ busy, gapMinutes }: ScheduleData): Span[] {
+  return busy.map((span) => padSpan(span, gapMinutes));
 }
 
 export function fitsAvailability(slot: Hours & Span): boolean {
@@ -59,18 +54,18 @@ export function fitsAvailability(slot: Hours & Span): boolean {
 }
 
 export function slotProblem(
-  schedule: Diary,
+  schedule: ScheduleData,
   { startAt, endAt }: Span,
 ): 'outsideAvailability' | 'slotTaken' | null {
   if (!fitsAvailability({ ...schedule, startAt, endAt })) return 'outsideAvailability';
-  return takenSpans(schedule).some((taken) => overlaps(taken, { startAt, endAt }))
+  return getBusySpans(schedule).some((taken) => overlaps(taken, { startAt, endAt }))
     ? 'slotTaken'
     : null;
 }
 
 /** Bookable stretches in which a gig can start on a day in `timeZone`. They run up to 24 h past its end. */
 export function freeSpansOn(
-  schedule: Diary,
+  schedule: ScheduleData,
   day: Day,
   now: Date,
   timeZone = schedule.timeZone,
@@ -79,7 +74,7 @@ export function freeSpansOn(
   const from = new Date(Math.max(dawn.getTime(), now.getTime() + LEAD_TIME));
   const until = after(midnight, DAY);
   if (from >= midnight) return [];
-  return cutSpans(openSpans(schedule, { startAt: from, endAt: until }), takenSpans(schedule))
+  return cutSpans(openSpans(schedule, { startAt: from, endAt: until }), getBusySpans(schedule))
     .filter((free) => overlaps(free, { startAt: from, endAt: midnight }))
     .map(({ startAt, endAt }) => ({
       startAt: startAt < from ? from : startAt,

@@ -1,3 +1,4 @@
+import { maskContacts } from '../chat/maskContacts';
 import type { Point } from '../core';
 import type { EntertainerProfile, Media, Rate, Service } from './records';
 
@@ -28,4 +29,13 @@ export function coverOf(gallery: Media[]): Pick<EntertainerProfile, 'coverKey' |
   if (photo) return { coverKey: photo.key, thumbKey: photo.thumbKey ?? photo.key };
   const frame = gallery[0]?.thumbKey ?? null;
   return { coverKey: frame, thumbKey: frame };
+}
+
+/** The owner writes a service directly, so its contact details are masked where it is shown or copied. */
+export function maskService(service: Service, { baseCity }: EntertainerProfile): Service {
+  return {
+    ...service,
+    title: maskContacts(service.title, baseCity.country),
+    description: maskContacts(service.description, baseCity.country),
+  };
 }

@@ -1,4 +1,4 @@
-import { DAY, shiftDay, type Day } from '../core';
+import { DAY, overlaps, shiftDay, spanOfDay, type Day, type Span } from '../core';
 import { actsRefusal } from './actions';
 import { ACT_LIMITS } from './limits';
 import type { BlockedDate, WeeklyWindow } from './records';
@@ -13,9 +13,13 @@ export interface DayRange {
   last: Day;
 }
 
+export function countDays({ first, last }: DayRange): number {
+  return (Date.parse(last) - Date.parse(first)) / DAY + 1;
+}
+
 export function daysToBlock({ first, last }: DayRange, today: Day): Day[] {
   const { blockedDaysAhead, blockedDaysAtOnce } = ACT_LIMITS;
-  const length = (Date.parse(last) - Date.parse(first)) / DAY + 1;
+  const length = countDays({ first, last });
   if (first < today || last > shiftDay(today, blockedDaysAhead))
     throw actsRefusal('dateOutOfReach', { days: blockedDaysAhead });
   if (length > blockedDaysAtOnce) throw actsRefusal('tooManyDates', { days: blockedDaysAtOnce });
@@ -38,4 +42,13 @@ export function blockedRanges(blocks: BlockedDate[]): BlockedRange[] {
     } else ranges.push({ first: date, last: date, reason, ids: [id] });
   }
   return ranges;
+}
+
+/** The `blocks` whose calendar day in `timeZone` overlaps `span`. */
+export function findOverlappingBlocks(
+  blocks: BlockedDate[],
+  span: Span,
+  timeZone: string,
+): BlockedDate[] {
+  return blocks.filter(({ date }) => overlaps(spanOfDay(date, timeZone), span));
 }

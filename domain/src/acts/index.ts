@@ -5,4 +5,5 @@ export * from './hours';
 export * from './limits';
 export * from './records';
 export * from './schemas';
+export * from './spans';
 export * from './video';

@@ -1,4 +1,16 @@
-import { overlaps, type Span } from '../core';
+import { after, MINUTE, overlaps, type Span } from '../core';
+
+export function getDurationMs({ startAt, endAt }: Span): number {
+  return endAt.getTime() - startAt.getTime();
+}
+
+/** Extends `span` by `gapMinutes` at both ends. */
+export function padSpan({ startAt, endAt }: Span, gapMinutes: number): Span {
+  return {
+    startAt: after(startAt, -gapMinutes * MINUTE),
+    endAt: after(endAt, gapMinutes * MINUTE),
+  };
+}
 
 /** In order, with spans that touch or overlap made one. */
 export function joinSpans(spans: Span[]): Span[] {

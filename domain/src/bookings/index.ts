@@ -9,3 +9,4 @@ export * from './replyTime';
 export * from './slot';
 export * from './suggestions';
 export * from './transitions';
+export * from './venue';

@@ -1,4 +1,5 @@
 import type { User } from '../account/records';
+import { maskService } from '../acts/derived';
 import type { EntertainerProfile, Service } from '../acts/records';
 import type { Span } from '../core';
 import type { City } from '../places/records';
@@ -6,7 +7,7 @@ import { quoteBooking } from './quote';
 import type { Booking } from './records';
 import { bookingAlarms } from './reminders';
 
-interface BookingWish extends Pick<
+interface NewBookingInput extends Pick<
   Booking,
   'id' | 'venueAddress' | 'eventType' | 'note' | 'eventId' | 'currency'
 > {
@@ -19,7 +20,7 @@ interface BookingWish extends Pick<
 
 /** Copies the names and freezes the price, so that later edits change nothing that was agreed. */
 export function newBooking(
-  { customer, act, service, city, span, ...details }: BookingWish,
+  { customer, act, service, city, span, ...details }: NewBookingInput,
   now: Date,
 ): Booking {
   const rate = { rateType: service.rateType, rateCents: service.rateCents };
@@ -44,7 +45,7 @@ export function newBooking(
     stageName: act.stageName,
     actThumbKey: act.thumbKey,
     serviceId: service.id,
-    serviceTitle: service.title,
+    serviceTitle: maskService(service, act).title,
     timeZone: city.timeZone,
     venueCity: city,
     venueLat: city.lat,

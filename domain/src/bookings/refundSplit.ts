@@ -1,6 +1,6 @@
 import { after, DAY, HOUR } from '../core';
 import { percentOf } from './quote';
-import type { BookingSide, Quote } from './records';
+import type { Booking, BookingSide, Quote } from './records';
 
 export interface RefundSplit {
   refundCents: number;
@@ -13,6 +13,11 @@ export function splitRefund(quote: Quote, refundPercent: number): RefundSplit {
   const refundCents = percentOf(quote.totalCents, refundPercent);
   const payoutCents = Math.floor((quote.payoutCents * (100 - refundPercent)) / 100);
   return { refundCents, payoutCents, platformCents: quote.totalCents - refundCents - payoutCents };
+}
+
+/** The entertainer's payout: as quoted, or what a refund left of it. */
+export function getNetPayoutCents({ payoutCents, refundedCents, earnedCents }: Booking): number {
+  return refundedCents > 0 ? earnedCents : payoutCents;
 }
 
 export function refundDeadlines(startAt: Date): { fullBefore: Date; halfUntil: Date } {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { HOUR, minuteIn } from '../core';
 import { gigSpan, gigTimeRefusal } from './slot';
-import { roomForGig, suggestGigs } from './suggestions';
+import { findBookableSpans, suggestGigs } from './suggestions';
 
 const timeZone = 'America/New_York';
 const day = '2027-06-11';
@@ -34,11 +34,11 @@ test.each([
 });
 
 test('suggested gigs can all be requested, and shorten towards closing time', () => {
-  const gigs = suggestGigs(roomForGig(conditions, day, timeZone), {
+  const gigs = suggestGigs(findBookableSpans(conditions, day, timeZone), {
     day,
     timeZone,
-    wanted: 3 * HOUR,
-    shortest: 2 * HOUR,
+    preferredMs: 3 * HOUR,
+    minimumMs: 2 * HOUR,
   });
   const hours = gigs.map(({ startAt, endAt }) =>
     [startAt, endAt].map((edge) => minuteIn(edge, timeZone) / 60).join('-'),
@@ -48,5 +48,5 @@ test('suggested gigs can all be requested, and shorten towards closing time', ()
 });
 
 test('a day whose free time is under the minimum has no room', () => {
-  expect(roomForGig({ ...conditions, minHours: 5 }, day, timeZone)).toEqual([]);
+  expect(findBookableSpans({ ...conditions, minHours: 5 }, day, timeZone)).toEqual([]);
 });

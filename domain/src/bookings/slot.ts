@@ -1,12 +1,12 @@
 import { LEAD_TIME, slotProblem } from '../acts/availability';
 import type { EntertainerProfile, Schedule } from '../acts/records';
+import { getDurationMs } from '../acts/spans';
 import {
   after,
   DAY,
   distanceKm,
   HOUR,
   instantAt,
-  MINUTE,
   type Day,
   type Refusal,
   type Span,
@@ -37,7 +37,7 @@ export function gigTimeRefusal({
   minHours,
   now,
 }: GigConditions & { span: Span }): Refusal | null {
-  const duration = span.endAt.getTime() - span.startAt.getTime();
+  const duration = getDurationMs(span);
   if (duration <= 0) return bookingsRefusal('endsBeforeStart');
   if (duration > LONGEST_GIG) return bookingsRefusal('tooLong');
   if (span.startAt < after(now, LEAD_TIME)) return bookingsRefusal('tooSoon');
@@ -61,12 +61,4 @@ export function gigVenueRefusal(
     km: Math.ceil(km),
     radiusKm: travelRadiusKm,
   });
-}
-
-/** The time that a gig takes out of an act's diary. */
-export function spanWithGap({ startAt, endAt }: Span, gapMinutes: number): Span {
-  return {
-    startAt: after(startAt, -gapMinutes * MINUTE),
-    endAt: after(endAt, gapMinutes * MINUTE),
-  };
 }

@@ -1,34 +1,39 @@
 import { freeSpansOn } from '../acts/availability';
-import { HOUR, instantAt, type Day, type Span } from '../core';
+import { getDurationMs } from '../acts/spans';
+import { after, HOUR, instantAt, type Day, type Span } from '../core';
 import type { GigConditions } from './slot';
 
-/** The free stretches of a day that are long enough for the service. */
-export function roomForGig(
+/** The free spans that start on `day` in `timeZone` and last at least `minHours`. */
+export function findBookableSpans(
   { schedule, minHours, now }: GigConditions,
   day: Day,
-  timeZone: string,
+  timeZone = schedule.timeZone,
 ): Span[] {
   return freeSpansOn(schedule, day, now, timeZone).filter(
-    ({ startAt, endAt }) => endAt.getTime() - startAt.getTime() >= (minHours ?? 0) * HOUR,
+    (span) => getDurationMs(span) >= (minHours ?? 0) * HOUR,
   );
 }
 
-/** Gigs that start on the hour and fit a free stretch: as long as `wanted`, or cut short by its end. */
+interface SuggestionOptions {
+  day: Day;
+  timeZone: string;
+  preferredMs: number;
+  minimumMs: number;
+}
+
+/** Gigs that start on each hour of `day`, last `preferredMs`, and are truncated to fit a free span. */
 export function suggestGigs(
-  free: Span[],
-  {
-    day,
-    timeZone,
-    wanted,
-    shortest,
-  }: { day: Day; timeZone: string; wanted: number; shortest: number },
+  freeSpans: Span[],
+  { day, timeZone, preferredMs, minimumMs }: SuggestionOptions,
 ): Span[] {
-  return Array.from({ length: 24 }, (_, hour) => instantAt(day, hour * 60, timeZone)).flatMap(
-    (startAt) => {
-      const room = startAt && free.find((span) => span.startAt <= startAt && startAt < span.endAt);
-      if (!room) return [];
-      const length = Math.min(Math.max(wanted, shortest), room.endAt.getTime() - startAt.getTime());
-      return length < shortest ? [] : [{ startAt, endAt: new Date(startAt.getTime() + length) }];
-    },
-  );
+  const startTimes = Array.from({ length: 24 }, (_, hour) => instantAt(day, hour * 60, timeZone));
+  return startTimes.flatMap((startAt) => {
+    const freeSpan =
+      startAt && freeSpans.find((span) => span.startAt <= startAt && startAt < span.endAt);
+    if (!freeSpan) return [];
+    const remainingMs = getDurationMs({ startAt, endAt: freeSpan.endAt });
+    if (remainingMs < minimumMs) return [];
+    const durationMs = Math.min(Math.max(preferredMs, minimumMs), remainingMs);
+    return [{ startAt, endAt: after(startAt, durationMs) }];
+  });
 }

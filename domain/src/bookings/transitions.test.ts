@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { after, HOUR } from '../core';
+import { bookingAfter } from './bookingAfter';
 import type { BookingActor, BookingState } from './records';
 import {
   BOOKING_TRANSITIONS,
@@ -47,4 +48,21 @@ test.each([
 test('neither deadline runs past the start', () => {
   expect(bookingDeadline(bookingIn('requested', -30))?.at).toEqual(startAt);
   expect(bookingDeadline(bookingIn('accepted', -30, -5))?.at).toEqual(startAt);
+});
+
+test('no sequence of steps makes a history longer than five', () => {
+  const instants = [-199, -1, 1, 4].map(hour);
+  function getLongestHistory(booking) {
+    const successors = BOOKING_TRANSITIONS.flatMap((transition) => {
+      const [by] = transition.by;
+      const now = instants.find((instant) =>
+        canTakeBookingStep(booking, transition.step, by, instant),
+      );
+      const decision = by === 'admin' ? { refundPercent: 40 } : booking.decision;
+      return now ? [bookingAfter(booking, { transition, by, decision }, now)] : [];
+    });
+    return Math.max(booking.history.length, ...successors.map(getLongestHistory));
+  }
+
+  expect(getLongestHistory({ ...bookingIn('requested'), history: [] })).toBe(5);
 });

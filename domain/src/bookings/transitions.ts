@@ -148,6 +148,15 @@ export function checkBookingStep(
   return reason ? bookingsRefusal(reason) : transition;
 }
 
+/** As `checkBookingStep`, but throws the refusal. */
+export function requireBookingStep(
+  ...attempt: Parameters<typeof checkBookingStep>
+): BookingTransition {
+  const result = checkBookingStep(...attempt);
+  if (result instanceof Refusal) throw result;
+  return result;
+}
+
 export function canTakeBookingStep(...attempt: Parameters<typeof checkBookingStep>): boolean {
   return !(checkBookingStep(...attempt) instanceof Refusal);
 }

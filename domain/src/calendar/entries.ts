@@ -1,5 +1,6 @@
 import type { BlockedDate } from '../acts/records';
 import type { Booking, BookingState } from '../bookings/records';
+import { formatVenue } from '../bookings/venue';
 import { after, DAY, dayIn, spanOfDay, type Day, type Span } from '../core';
 import type { LiveEvent } from '../events/records';
 import type { Ticket } from '../tickets/records';
@@ -62,7 +63,7 @@ function bookingEntry(booking: Booking, uid: string): CalendarEntry {
           detail: booking.serviceTitle,
         }),
     opens: { kind: 'bookings', id: booking.id },
-    place: [booking.venueAddress, booking.venueCity.name].filter(Boolean).join(', '),
+    place: formatVenue(booking),
     pictureKey: booking.actThumbKey,
   });
 }

@@ -42,9 +42,8 @@ test('price and rating include their limits', () => {
   expect(finds({ minRating: 4.6 })).toBe(false);
 });
 
-test('an act without a rate fits no price range', () => {
-  expect(finds({}, { startingRate: null })).toBe(true);
-  expect(finds({ maxCents: 50000 }, { startingRate: null })).toBe(false);
+test('an act with no active service matches no search', () => {
+  expect(finds({}, { startingRate: null })).toBe(false);
 });
 
 test('only filters in use can be loosened', () => {

@@ -65,14 +65,21 @@ export function typedPriceRangeSchema(
     .refine((range) => !isPriceRangeReversed(range), { path: ['maxCents'] });
 }
 
-/** Tests every filter but the day, which needs the act's schedule. */
+/** Tests every filter except `day`, which needs the schedule. An act with no active service never matches. */
 export function actMatcher(search: ActSearch): (act: SearchableAct) => boolean {
-  const { near, radiusKm, text = '', category, minCents, maxCents, minRating = 0 } = search;
+  const {
+    near,
+    radiusKm,
+    text = '',
+    category,
+    minCents = 0,
+    maxCents = Infinity,
+    minRating = 0,
+  } = search;
   const matchesText = textMatcher(text);
   const matchesPrice = ({ startingRate: rate }: SearchableAct): boolean =>
-    rate
-      ? rate.rateCents >= (minCents ?? 0) && rate.rateCents <= (maxCents ?? Infinity)
-      : minCents === undefined && maxCents === undefined;
+    rate !== null && rate.rateCents >= minCents && rate.rateCents <= maxCents;
+
   return (act) =>
     (!category || act.categories.includes(category)) &&
     act.ratingAvg >= minRating &&

@@ -1,6 +1,6 @@
-import { freeSpansOn } from '../acts/availability';
 import type { Schedule, Service, WeeklyWindow } from '../acts/records';
-import { HOUR, type Day } from '../core';
+import { findBookableSpans } from '../bookings/suggestions';
+import type { Day } from '../core';
 
 /** The weekdays on which a gig could start: a window past midnight counts for the next day too. */
 export function workingWeekdays(rules: WeeklyWindow[]): number[] {
@@ -9,14 +9,14 @@ export function workingWeekdays(rules: WeeklyWindow[]): number[] {
   );
 }
 
-/** Whether a stretch that starts on the day is long enough for one of the services. */
+/** Whether a free span that starts on `day` is long enough for one of `services`. */
 export function canPlayOn(
   schedule: Schedule,
   services: Pick<Service, 'minHours'>[],
   day: Day,
   now: Date,
 ): boolean {
-  return freeSpansOn(schedule, day, now).some(({ startAt, endAt }) =>
-    services.some(({ minHours }) => endAt.getTime() - startAt.getTime() >= (minHours ?? 0) * HOUR),
+  return services.some(
+    ({ minHours }) => findBookableSpans({ schedule, minHours, now }, day).length > 0,
   );
 }

@@ -5,7 +5,7 @@ import type { Routes } from '../Routes';
 
 export type DiscoverParams = {
   Discover: undefined;
-  ActProfile: { actId: string; eventId?: string };
+  ActProfile: { actId: string; day?: string; eventId?: string };
   SavedActs: undefined;
 };
 

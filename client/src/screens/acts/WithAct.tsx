@@ -1,7 +1,8 @@
 import type { EntertainerProfile } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loaded, Screen } from '../../components';
+import { EmptyState, Screen } from '../../components';
+import { LoadedScreen } from '../../components/layout/LoadedScreen';
 import { useAccount } from '../../provider/account';
 import { useOwnAct } from '../../services/acts/ownAct';
 import { useAppNavigation } from '../navigation';
@@ -32,24 +33,23 @@ export function WithAct({ title, withoutAct, children }: Props): ReactNode {
         />
       </Screen>
     );
-  if (act.data) return children(act.data);
+
   if (act.data === null && withoutAct) return withoutAct;
   const start = { label: t('start.action'), onPress: () => navigation.navigate('StudioProfile') };
   return (
-    <Screen title={title}>
-      <Loaded
-        source={act}
-        empty={
-          <EmptyState
-            icon="microphone-variant"
-            title={t('start.title')}
-            body={t('start.body')}
-            action={start}
-          />
-        }
-      >
-        {() => null}
-      </Loaded>
-    </Screen>
+    <LoadedScreen
+      title={title}
+      source={act}
+      empty={
+        <EmptyState
+          icon="microphone-variant"
+          title={t('start.title')}
+          body={t('start.body')}
+          action={start}
+        />
+      }
+    >
+      {children}
+    </LoadedScreen>
   );
 }

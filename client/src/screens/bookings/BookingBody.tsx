@@ -1,11 +1,4 @@
-import {
-  after,
-  bookingStateAt,
-  LEAD_TIME,
-  OPEN_BOOKING_STATES,
-  type Booking,
-  type BookingSide,
-} from '@footlight/domain';
+import { after, bookingStateAt, LEAD_TIME, OPEN_BOOKING_STATES } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Text } from '../../components';
@@ -14,6 +7,7 @@ import { useAppNavigation } from '../navigation';
 import { PayoutCard } from '../payments/PayoutCard';
 import { BookingReview } from '../reviews/BookingReview';
 import { BookingSummary } from './BookingSummary';
+import type { BookingViewProps } from './BookingViewProps';
 import { nextTask } from './nextTask';
 import { PriceCard } from './PriceCard';
 import { Remarks } from './Remarks';
@@ -21,15 +15,7 @@ import { TermsNotice } from './TermsNotice';
 import { Timeline } from './Timeline';
 import { OTHER_SIDE } from './usePartyName';
 
-export function BookingBody({
-  booking,
-  side,
-  now,
-}: {
-  booking: Booking;
-  side: BookingSide;
-  now: Date;
-}): ReactNode {
+export function BookingBody({ booking, side, now }: BookingViewProps): ReactNode {
   const { t } = useTranslation('bookings');
   const { navigate } = useAppNavigation();
   const { id, paymentId } = booking;

@@ -1,29 +1,22 @@
-import { bookingStateAt, type Booking, type BookingSide } from '@footlight/domain';
+import { bookingStateAt, getNetPayoutCents } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Divider, Icon, Tappable, Text, useTimeWords } from '../../components';
 import { useFormat } from '../../locales/format';
 import { useAppNavigation } from '../navigation';
+import type { BookingViewProps } from './BookingViewProps';
 import { nextTask } from './nextTask';
 import { PartyHeading } from './PartyHeading';
 import { OTHER_SIDE } from './usePartyName';
 
-export function BookingCard({
-  booking,
-  side,
-  now,
-}: {
-  booking: Booking;
-  side: BookingSide;
-  now: Date;
-}): ReactNode {
+export function BookingCard({ booking, side, now }: BookingViewProps): ReactNode {
   const { t } = useTranslation('bookings');
   const format = useFormat();
   const { duration } = useTimeWords();
   const { navigate } = useAppNavigation();
   const task = nextTask(booking, side, now);
-  const shareCents = booking.refundedCents > 0 ? booking.earnedCents : booking.payoutCents;
+  const amountCents = side === 'customer' ? booking.totalCents : getNetPayoutCents(booking);
   return (
     <Tappable onPress={() => navigate('BookingDetail', { bookingId: booking.id })}>
       <Card>
@@ -35,7 +28,7 @@ export function BookingCard({
         <View className="flex-row gap-3">
           <Text className="flex-1">{format.span(booking, booking.timeZone)}</Text>
           <Text variant="strong" tabular>
-            {format.money(side === 'customer' ? booking.totalCents : shareCents, booking.currency)}
+            {format.money(amountCents, booking.currency)}
           </Text>
         </View>
         {task && (

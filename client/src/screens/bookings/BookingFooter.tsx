@@ -1,4 +1,4 @@
-import { bookingStateAt, type Booking, type BookingSide } from '@footlight/domain';
+import { bookingStateAt } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,12 +6,11 @@ import { Button, toast } from '../../components';
 import { useFormat } from '../../locales/format';
 import { useAction } from '../../services/core/actions';
 import { useAppNavigation } from '../navigation';
+import { AcceptButton } from './AcceptButton';
+import type { BookingViewProps } from './BookingViewProps';
 import { nextTask } from './nextTask';
 
-interface Props {
-  booking: Booking;
-  side: BookingSide;
-  now: Date;
+interface Props extends BookingViewProps {
   onDecline(): void;
 }
 
@@ -19,16 +18,10 @@ export function BookingFooter({ booking, side, now, onDecline }: Props): ReactNo
   const { t } = useTranslation(['bookings', 'reviews']);
   const { money } = useFormat();
   const { navigate } = useAppNavigation();
-  const accept = useAction('bookings', 'accept');
+
   const complete = useAction('bookings', 'complete');
   const { id: bookingId, entertainerId: actId, serviceId, currency } = booking;
   const buttons = {
-    accept: {
-      label: t('actions.accept', { amount: money(booking.payoutCents, currency) }),
-      isBusy: accept.isPending,
-      onPress: () =>
-        accept.mutate({ bookingId }, { onSuccess: () => toast.done(t('actions.accepted')) }),
-    },
     pay: {
       label: t('actions.pay', { amount: money(booking.totalCents, currency) }),
       onPress: () => navigate('Checkout', { kind: 'booking', id: bookingId }),
@@ -51,27 +44,31 @@ export function BookingFooter({ booking, side, now, onDecline }: Props): ReactNo
   const mayRebook =
     side === 'customer' && ['completed', 'expired'].includes(bookingStateAt(booking, now));
   const main = nextTask(booking, side, now) ?? (mayRebook ? 'again' : null);
-  const isAnswering = main === 'accept';
-  return (
-    <>
-      {isAnswering && <Button needsNetwork {...buttons.accept} />}
-      <View className="flex-row gap-2.5">
-        <Button
-          look="quiet"
-          className={main && !isAnswering ? 'min-w-20' : 'flex-1'}
-          label={t('detail.chat')}
-          onPress={() => navigate('StartChat', { bookingId })}
-        />
-        {isAnswering && (
+  const chatButton = {
+    look: 'quiet',
+    label: t('detail.chat'),
+    onPress: () => navigate('StartChat', { bookingId }),
+  } as const;
+
+  if (main === 'accept')
+    return (
+      <>
+        <AcceptButton booking={booking} now={now} />
+        <View className="flex-row gap-2.5">
+          <Button className="flex-1" {...chatButton} />
           <Button
             look="danger"
             className="flex-1"
             label={t('exits.decline.confirm')}
             onPress={onDecline}
           />
-        )}
-        {main && !isAnswering && <Button needsNetwork className="flex-1" {...buttons[main]} />}
-      </View>
-    </>
+        </View>
+      </>
+    );
+  return (
+    <View className="flex-row gap-2.5">
+      <Button className={main ? 'min-w-20' : 'flex-1'} {...chatButton} />
+      {main && <Button needsNetwork className="flex-1" {...buttons[main]} />}
+    </View>
   );
 }

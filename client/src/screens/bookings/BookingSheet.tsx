@@ -1,24 +1,16 @@
-import {
-  canTakeBookingStep,
-  disputeSchema,
-  partingSchema,
-  type Booking,
-  type BookingSide,
-} from '@footlight/domain';
+import { canTakeBookingStep, disputeSchema, partingSchema } from '@footlight/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Sheet } from '../../components';
 import { useAppNavigation } from '../navigation';
+import type { BookingViewProps } from './BookingViewProps';
 import { ExitForm, EXITS, type Exit } from './ExitForm';
 
 export type SheetView = 'menu' | Exit | null;
 
-interface Props {
-  booking: Booking;
-  side: BookingSide;
-  now: Date;
+interface Props extends BookingViewProps {
   view: SheetView;
   onView(view: SheetView): void;
 }

@@ -1,3 +1,4 @@
+import { formatVenue } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, Fact, Pill } from '../../components';
@@ -16,10 +17,7 @@ export function BookingSummary(props: PartyHeadingProps): ReactNode {
       )}
       <Divider />
       <Fact icon="calendar-today" text={format.span(booking, booking.timeZone)} />
-      <Fact
-        icon="map-marker"
-        text={[booking.venueAddress, booking.venueCity.name].filter(Boolean).join(', ')}
-      />
+      <Fact icon="map-marker" text={formatVenue(booking)} />
       {booking.note ? <Fact icon="text-long" text={booking.note} /> : null}
     </Card>
   );

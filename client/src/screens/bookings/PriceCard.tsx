@@ -1,22 +1,11 @@
-import {
-  billedHours,
-  type Booking,
-  type BookingSide,
-  type Quote,
-  type Rate,
-  type Span,
-} from '@footlight/domain';
+import { billedHours, getNetPayoutCents, type Booking, type BookingSide } from '@footlight/domain';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountRow, Card, Divider } from '../../components';
 import { useFormat } from '../../locales/format';
 
 interface Props extends PropsWithChildren {
-  price: Quote &
-    Rate &
-    Span &
-    Pick<Booking, 'currency'> &
-    Partial<Pick<Booking, 'refundedCents' | 'earnedCents'>>;
+  price: Booking;
   side: BookingSide;
 }
 
@@ -24,7 +13,7 @@ interface Props extends PropsWithChildren {
 export function PriceCard({ price, side, children }: Props): ReactNode {
   const { t } = useTranslation('bookings', { keyPrefix: 'price' });
   const format = useFormat();
-  const { subtotalCents, payoutCents, refundedCents = 0, earnedCents = 0 } = price;
+  const { subtotalCents, payoutCents, refundedCents, earnedCents } = price;
   const money = (cents: number): string => format.money(cents, price.currency);
   const basis =
     price.rateType === 'flat'
@@ -49,11 +38,7 @@ export function PriceCard({ price, side, children }: Props): ReactNode {
             <AmountRow label={t('lostToRefund')} amount={money(earnedCents - payoutCents)} />
           )}
           <Divider />
-          <AmountRow
-            isTotal
-            label={t('payout')}
-            amount={money(refundedCents > 0 ? earnedCents : payoutCents)}
-          />
+          <AmountRow isTotal label={t('payout')} amount={money(getNetPayoutCents(price))} />
         </>
       )}
       {children}

@@ -4,24 +4,15 @@ import {
   disputesCloseAt,
   OPEN_BOOKING_STATES,
   refundDeadlines,
-  type Booking,
-  type BookingSide,
 } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components';
 import { useFormat } from '../../locales/format';
+import type { BookingViewProps } from './BookingViewProps';
 
 /** The protection that applies right now, with its dates. */
-export function TermsNotice({
-  booking,
-  side,
-  now,
-}: {
-  booking: Booking;
-  side: BookingSide;
-  now: Date;
-}): ReactNode {
+export function TermsNotice({ booking, side, now }: BookingViewProps): ReactNode {
   const { t } = useTranslation('bookings', { keyPrefix: 'terms' });
   const format = useFormat();
   const moment = (at: Date): string => format.dateTime(at, booking.timeZone);

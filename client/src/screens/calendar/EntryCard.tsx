@@ -17,7 +17,7 @@ export function EntryCard({ entry }: { entry: CalendarEntry }): ReactNode {
     bookings: () => navigate('BookingDetail', { bookingId: opens.id }),
     tickets: () => navigate('EventTickets', { eventId: opens.id }),
     events: () => navigate('EventDetail', { eventId: opens.id }),
-    availability: () => navigate('StudioAvailability'),
+    availability: () => navigate('StudioBlockedDates'),
   }[opens.kind];
   const hours =
     endAt < after(startAt, DAY)

@@ -1,4 +1,4 @@
-import type { Booking } from '@footlight/domain';
+import { dayIn, type Booking } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,11 +10,12 @@ import { ActStrip } from './cards/ActStrip';
 /** Replacements, for the customer of a booking that fell through. */
 export function SimilarActs({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation('discover');
-  const day = useFormat().date(booking.startAt, booking.timeZone);
+  const format = useFormat();
+  const day = dayIn(booking.startAt, booking.timeZone);
   const similar = useAnswer('discover', 'similar', { bookingId: booking.id });
   return (
     <View className="gap-3">
-      <Text variant="section">{t('similar.title', { day })}</Text>
+      <Text variant="section">{t('similar.title', { day: format.day(day) })}</Text>
       <Loaded
         source={similar}
         skeleton={<Skeleton heights={[250]} />}
@@ -26,7 +27,7 @@ export function SimilarActs({ booking }: { booking: Booking }): ReactNode {
           />
         }
       >
-        {(acts) => <ActStrip acts={acts} eventId={booking.eventId ?? undefined} />}
+        {(acts) => <ActStrip acts={acts} day={day} eventId={booking.eventId ?? undefined} />}
       </Loaded>
     </View>
   );

@@ -5,8 +5,6 @@ import {
   type Booking,
   type Day,
   type EntertainerProfile,
-  type Media,
-  type Schedule,
   type Service,
 } from '@footlight/domain';
 import { doc, limit, orderBy, query, where } from 'firebase/firestore';
@@ -16,18 +14,6 @@ import { useLiveDoc, useLiveList, type Live } from '../core/live';
 
 export function useOwnAct(): Live<EntertainerProfile | null> {
   return useLiveDoc(doc(useCollections()('entertainerProfiles'), useAccount().id));
-}
-
-export function useOwnSchedule(): Live<Schedule | null> {
-  return useLiveDoc(doc(useCollections()('schedules'), useAccount().id));
-}
-
-export function useOwnGallery(): Live<Media[]> {
-  const own = where('ownerId', '==', useAccount().id);
-  return useLiveList(
-    ['studio', 'gallery'],
-    query(useCollections()('media'), own, orderBy('order'), limit(ACT_LIMITS.mediaItems)),
-  );
 }
 
 export function useOwnServices(): Live<Service[]> {

@@ -1,9 +1,10 @@
 import type { EntertainerProfile, LiveEvent, Schedule, Service } from '@footlight/domain';
+import { combineLive } from '../core/combineLive';
 import type { Live } from '../core/live';
-import { useOfferedServices, usePublicProfile, usePublicSchedule } from '../discover/profile';
+import { useOfferedServices, usePublicSchedule } from '../discover/profile';
 import { useEvent } from '../events/events';
 
-/** All that a request is made from. */
+/** The records that the request form needs. */
 export interface Offer {
   act: EntertainerProfile;
   services: Service[];
@@ -11,27 +12,18 @@ export interface Offer {
   event: LiveEvent | null;
 }
 
+/** `data` is null when `act` has no active service or no weekly hours. */
 export function useOffer(
-  actId: string,
+  act: EntertainerProfile,
   eventId?: string,
-): Pick<Live<Offer | null>, 'data' | 'error' | 'refetch'> {
-  const act = usePublicProfile(actId);
-  const schedule = usePublicSchedule(encodeURIComponent(actId));
-  const services = useOfferedServices(actId);
+): Omit<Live<Offer | null>, 'updatedAt'> {
   const event = useEvent(eventId);
-  const parts = [act, schedule, services, ...(eventId ? [event] : [])];
-  const isLoading = act.data !== null && parts.some(({ data }) => data === undefined);
-  return {
-    data: isLoading
-      ? undefined
-      : act.data &&
-        schedule.data && {
-          act: act.data,
-          schedule: schedule.data,
-          services: services.data ?? [],
-          event: event.data ?? null,
-        },
-    error: parts.find(({ error }) => error)?.error ?? null,
-    refetch: () => parts.forEach((part) => part.refetch()),
+  const sources = {
+    schedule: usePublicSchedule(act.id),
+    services: useOfferedServices(act),
+    event: eventId ? event : { ...event, data: null },
   };
+  return combineLive(sources, ({ schedule, ...records }) =>
+    schedule?.rules.length && records.services.length > 0 ? { ...records, act, schedule } : null,
+  );
 }

@@ -1,6 +1,7 @@
 import {
   ACT_LIMITS,
   idSchema,
+  maskService,
   type EntertainerProfile,
   type LiveEvent,
   type Media,
@@ -32,17 +33,23 @@ export function usePublicGallery(actId: string): Live<Media[]> {
   );
 }
 
-export function useOfferedServices(actId: string): Live<Service[]> {
-  const services = useCollections()('services');
-  return useLiveList(
-    ['offeredServices', actId],
+/** The active services as customers see them: cheapest first, with contact details masked. */
+export function useOfferedServices(act: EntertainerProfile): Live<Service[]> {
+  const services = useLiveList(
+    ['offeredServices', act.id],
     query(
-      services,
-      where('entertainerId', '==', actId),
+      useCollections()('services'),
+      where('entertainerId', '==', act.id),
       where('active', '==', true),
       limit(ACT_LIMITS.services),
     ),
   );
+  return {
+    ...services,
+    data: services.data
+      ?.map((service) => maskService(service, act))
+      .sort((a, b) => a.rateCents - b.rateCents),
+  };
 }
 
 export function usePublicSchedule(actId: string): Live<Schedule | null> {

@@ -1,4 +1,11 @@
-import { ACT_LIMITS, type AvailabilityRule, type Media, type Service } from '@footlight/domain';
+import {
+  ACT_LIMITS,
+  type AvailabilityRule,
+  type BlockedDate,
+  type Day,
+  type Media,
+  type Service,
+} from '@footlight/domain';
 import type { Query } from 'firebase-admin/firestore';
 import type { Context } from '../../core/context';
 
@@ -19,4 +26,13 @@ export function weeklyHoursOf(context: Context, id: string): Query<AvailabilityR
     .collection('availabilityRules')
     .where('entertainerId', '==', id)
     .limit(ACT_LIMITS.weeklyWindows);
+}
+
+export function queryBlockedDates(context: Context, id: string, firstDay: Day): Query<BlockedDate> {
+  return context
+    .collection('blockedDates')
+    .where('entertainerId', '==', id)
+    .where('date', '>=', firstDay)
+    .orderBy('date')
+    .limit(ACT_LIMITS.blockedDaysAhead + 1);
 }

@@ -2,7 +2,7 @@ import { ACT_LIMITS, coverOf, dayIn, startingRateOf } from '@footlight/domain';
 import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '../../core/context';
 import { find, list } from '../../core/read';
-import { galleryOf, servicesOf, weeklyHoursOf } from './queries';
+import { galleryOf, queryBlockedDates, servicesOf, weeklyHoursOf } from './queries';
 import { queueNewName } from './queueNewName';
 import { standingOf } from './standingOf';
 
@@ -14,19 +14,13 @@ export function refreshAct(context: Context, id: string): Promise<void> {
     const profile = await find(profileRef, transaction);
     if (!profile) return;
     const { timeZone } = profile.baseCity;
-    const comingBlocks = context
-      .collection('blockedDates')
-      .where('entertainerId', '==', id)
-      .where('date', '>=', dayIn(context.now(), timeZone))
-      .orderBy('date')
-      .limit(ACT_LIMITS.blockedDaysAhead + 1);
     const [user, schedule, gallery, services, hours, blocks] = await Promise.all([
       find(context.collection('users').doc(id), transaction),
       find(scheduleRef, transaction),
       list(galleryOf(context, id), transaction),
       list(servicesOf(context, id), transaction),
       list(weeklyHoursOf(context, id), transaction),
-      list(comingBlocks, transaction),
+      list(queryBlockedDates(context, id, dayIn(context.now(), timeZone)), transaction),
     ]);
 
     const nextProfile = {

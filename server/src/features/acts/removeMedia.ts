@@ -3,21 +3,27 @@ import type { Handler } from '../../core/feature';
 import { requireRole } from '../../core/guards';
 import { list } from '../../core/read';
 import { galleryOf } from './queries';
+import { replaceThumbKeyCopies } from './replaceThumbKeyCopies';
 
 export const removeMedia: Handler<'acts', 'removeMedia'> = async (call, { mediaId }) => {
   await requireRole(call, 'entertainer');
   const vault = call.port('media');
-  const { key, thumbKey } = await call.db.runTransaction(async (transaction) => {
+  const { item, cover } = await call.db.runTransaction(async (transaction) => {
     const gallery = await list(galleryOf(call, call.uid), transaction);
-    const item = gallery.find(({ id }) => id === mediaId);
-    if (!item) throw commonRefusal('notFound');
+    const removedItem = gallery.find(({ id }) => id === mediaId);
+    if (!removedItem) throw commonRefusal('notFound');
+
+    const newCover = coverOf(gallery.filter(({ id }) => id !== mediaId));
     transaction.delete(call.collection('media').doc(mediaId));
-    transaction.update(
-      call.collection('entertainerProfiles').doc(call.uid),
-      coverOf(gallery.filter((other) => other !== item)),
-    );
-    return item;
+    transaction.update(call.collection('entertainerProfiles').doc(call.uid), newCover);
+    return { item: removedItem, cover: newCover };
   });
-  // The record goes first: a stray file is harmless, a tile without its file is not.
-  await Promise.all([vault.delete(key), thumbKey && vault.delete(thumbKey)]);
+
+  // The files are deleted last, so a failure leaves an unreferenced file and never a dangling key.
+  await replaceThumbKeyCopies(call, {
+    actId: call.uid,
+    oldKey: item.thumbKey ?? item.key,
+    newKey: cover.thumbKey,
+  });
+  await Promise.all([vault.delete(item.key), item.thumbKey && vault.delete(item.thumbKey)]);
 };

@@ -1,4 +1,4 @@
-import { bookingsRefusal, checkBookingStep, Refusal, splitRefund } from '@footlight/domain';
+import { bookingsRefusal, requireBookingStep, splitRefund } from '@footlight/domain';
 import { audit } from '../../core/audit';
 import type { Handler } from '../../core/feature';
 import { requireRole } from '../../core/guards';
@@ -23,13 +23,13 @@ export const decideDispute: Handler<'bookings', 'decideDispute'> = async (
         currency: booking.currency,
       });
     }
-    const transition = checkBookingStep(
+    const transition = requireBookingStep(
       booking,
       refundPercent === 100 ? 'refundAll' : 'settle',
       'admin',
       call.now(),
     );
-    if (transition instanceof Refusal) throw transition;
+
     const split = splitRefund(booking, refundPercent);
     const queued = await moveBooking(call, transaction, booking, {
       transition,

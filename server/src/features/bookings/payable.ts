@@ -2,6 +2,7 @@ import {
   checkBookingStep,
   commonRefusal,
   Refusal,
+  requireBookingStep,
   type Bill,
   type Booking,
   type ReturnCause,
@@ -31,8 +32,7 @@ export const bookingPayable: Payable = {
     const booking = await load(call.collection('bookings').doc(id));
     if (booking.customerId !== call.uid) throw commonRefusal('notAllowed');
     await catchUp(call, booking);
-    const transition = checkBookingStep(booking, 'pay', 'customer', call.now());
-    if (transition instanceof Refusal) throw transition;
+    requireBookingStep(booking, 'pay', 'customer', call.now());
     await requirePerformer(call, booking.entertainerId);
     return billFor(booking);
   },

@@ -1,9 +1,8 @@
 import {
   bookingSideOf,
-  checkBookingStep,
   commonRefusal,
   maskContacts,
-  Refusal,
+  requireBookingStep,
   type Booking,
   type BookingChange,
   type BookingSide,
@@ -41,8 +40,7 @@ export async function takeStep(
     const last = booking.history.at(-1);
     // A call that timed out may have committed.
     if (last?.step === step && last.by === by) return null;
-    const transition = checkBookingStep(booking, step, by, call.now());
-    if (transition instanceof Refusal) throw transition;
+    const transition = requireBookingStep(booking, step, by, call.now());
     return move(call, transaction, booking, {
       transition,
       by,

@@ -4,7 +4,8 @@ import { requireRole } from '../../core/guards';
 import { actsNear } from './actsNear';
 import { fillPage } from './fillPage';
 
-const ACTS_PER_CAROUSEL = 5;
+/** Each tile costs one profile read, in each of the seven categories. */
+const ACTS_PER_CAROUSEL = 4;
 
 /** The best rated of each category that has anyone nearby. */
 export const browseActs: Handler<'discover', 'browse'> = async (call, area) => {

@@ -13,7 +13,8 @@ import { requireRole } from '../../core/guards';
 import { actsNear } from './actsNear';
 import { fillPage } from './fillPage';
 
-export const ACTS_PER_PAGE = 20;
+/** About five phone screens of cards. Each card costs one profile read. */
+export const ACTS_PER_PAGE = 12;
 const ACTS_PER_TRIAL = 3;
 
 async function filtersInTheWay(

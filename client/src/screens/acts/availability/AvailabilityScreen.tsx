@@ -11,7 +11,8 @@ import {
   Text,
 } from '../../../components';
 import { useSaveDetails } from '../../../services/acts/edits';
-import { useOwnHours, useOwnSchedule } from '../../../services/acts/ownAct';
+import { useOwnHours } from '../../../services/acts/ownAct';
+import { usePublicSchedule } from '../../../services/discover/profile';
 import { useAppNavigation } from '../../navigation';
 import { WithAct } from '../WithAct';
 import { WeeklyHours } from './WeeklyHours';
@@ -26,7 +27,7 @@ function Availability({ act }: { act: EntertainerProfile }): ReactNode {
   const { t } = useTranslation(['acts', 'common']);
   const navigation = useAppNavigation();
   const hours = useOwnHours();
-  const blockedCount = useOwnSchedule().data?.blockedDates.length;
+  const blockedCount = usePublicSchedule(act.id).data?.blockedDates.length;
   const save = useSaveDetails();
   const city = act.baseCity.name;
   return (

@@ -1,11 +1,13 @@
 import {
   ACT_LIMITS,
   blockedRanges,
+  countDays,
   dayIn,
   overlaps,
   spanOfDay,
   type Day,
   type DayRange,
+  type EntertainerProfile,
 } from '@footlight/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +28,8 @@ import {
 import { useFormat } from '../../../locales/format';
 import { useNow } from '../../../provider/now';
 import { useBlockDays, useDeleteActRecords } from '../../../services/acts/edits';
-import { useOwnBlocks, useOwnSchedule } from '../../../services/acts/ownAct';
+import { useOwnBlocks } from '../../../services/acts/ownAct';
+import { usePublicSchedule } from '../../../services/discover/profile';
 import { WithAct } from '../WithAct';
 
 /** A first tap picks a day, a second one the range up to it, and a third starts again. */
@@ -36,17 +39,24 @@ function afterTap(range: DayRange | null, day: Day): DayRange | null {
   return day < range.first ? { ...range, first: day } : { ...range, last: day };
 }
 
-function BlockedDates({ timeZone }: { timeZone: string }): ReactNode {
+function BlockedDates({ act }: { act: EntertainerProfile }): ReactNode {
+  const { timeZone } = act.baseCity;
   const { t } = useTranslation('acts');
   const format = useFormat();
   const today = dayIn(useNow(), timeZone);
   const blocks = useOwnBlocks(today);
-  const gigs = useOwnSchedule().data?.busy ?? [];
+  const gigs = usePublicSchedule(act.id).data?.busy ?? [];
   const block = useBlockDays(today);
   const unblock = useDeleteActRecords('blockedDates');
+  const isSaving = block.isPending || unblock.isPending;
   const [month, setMonth] = useState(today);
   const [range, setRange] = useState<DayRange | null>(null);
   const [reason, setReason] = useState('');
+
+  const isInRange = (day: Day): boolean =>
+    range !== null && range.first <= day && day <= range.last;
+  const selectedBlocks = blocks.data?.filter(({ date }) => isInRange(date)) ?? [];
+  const hasOpenDays = range !== null && selectedBlocks.length < countDays(range);
 
   const nameOf = ({ first, last }: DayRange): string =>
     [...new Set([first, last])].map((day) => format.day(day)).join(' – ');
@@ -62,7 +72,7 @@ function BlockedDates({ timeZone }: { timeZone: string }): ReactNode {
     const isBooked = hasGig({ first: day, last: day });
     return {
       isDisabled: day < today,
-      isSelected: range !== null && range.first <= day && day <= range.last,
+      isSelected: isInRange(day),
       isHighlighted: isBlocked,
       isStruck: isBlocked,
       dots: isBooked ? ['good'] : [],
@@ -80,14 +90,27 @@ function BlockedDates({ timeZone }: { timeZone: string }): ReactNode {
     <Screen
       title={t('blocked.title')}
       footer={
-        range && (
+        range &&
+        (hasOpenDays ? (
           <Button
             needsNetwork
             label={t('blocked.block', { days: nameOf(range) })}
-            isBusy={block.isPending}
+            isBusy={isSaving}
             onPress={() => block.mutate({ ...range, reason: reason.trim() || null }, { onSuccess })}
           />
-        )
+        ) : (
+          <Button
+            needsNetwork
+            label={t('blocked.unblock', { days: nameOf(range) })}
+            isBusy={isSaving}
+            onPress={() =>
+              unblock.mutate(
+                selectedBlocks.map(({ id }) => id),
+                { onSuccess },
+              )
+            }
+          />
+        ))
       }
     >
       <Text tone="muted">{t('blocked.how')}</Text>
@@ -98,7 +121,7 @@ function BlockedDates({ timeZone }: { timeZone: string }): ReactNode {
         lookOf={lookOf}
         onPress={(day) => setRange(afterTap(range, day))}
       />
-      {range && hasGig(range) && (
+      {hasOpenDays && hasGig(range) && (
         <Notice
           icon="alert"
           tone="warn"
@@ -106,7 +129,7 @@ function BlockedDates({ timeZone }: { timeZone: string }): ReactNode {
           text={t('blocked.gigBody')}
         />
       )}
-      {range && (
+      {hasOpenDays && (
         <TextField
           label={t('blocked.reason')}
           hint={t('blocked.reasonHint')}
@@ -151,9 +174,5 @@ function BlockedDates({ timeZone }: { timeZone: string }): ReactNode {
 
 export function BlockedDatesScreen(): ReactNode {
   const { t } = useTranslation('acts');
-  return (
-    <WithAct title={t('blocked.title')}>
-      {({ baseCity }) => <BlockedDates timeZone={baseCity.timeZone} />}
-    </WithAct>
-  );
+  return <WithAct title={t('blocked.title')}>{(act) => <BlockedDates act={act} />}</WithAct>;
 }

@@ -1,4 +1,5 @@
 import { ACT_LIMITS, actsRefusal, MAX_VIDEO_BYTES, MAX_VIDEO_SECONDS } from '@footlight/domain';
+import { VideoExportPreset } from 'expo-image-picker';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -12,8 +13,9 @@ import {
   Text,
 } from '../../../components';
 import { useGalleryUploads } from '../../../services/acts/galleryUploads';
-import { useOwnGallery } from '../../../services/acts/ownAct';
+
 import { useWrite } from '../../../services/core/actions';
+import { usePublicGallery } from '../../../services/discover/profile';
 import { pickMedia } from '../../media/pickMedia';
 import { WithAct } from '../WithAct';
 import { Tiles } from './Tiles';
@@ -21,9 +23,9 @@ import { UploadRow } from './UploadRow';
 
 const limit = ACT_LIMITS.mediaItems;
 
-function GalleryEditor(): ReactNode {
+function GalleryEditor({ actId }: { actId: string }): ReactNode {
   const { t } = useTranslation('acts');
-  const gallery = useOwnGallery();
+  const gallery = usePublicGallery(actId);
   const { uploads, add } = useGalleryUploads();
   const used = gallery.data?.length ?? 0;
   const room = limit - used - uploads.filter(({ error }) => !error).length;
@@ -34,6 +36,9 @@ function GalleryEditor(): ReactNode {
         allowsMultipleSelection: true,
         orderedSelection: true,
         selectionLimit: room,
+        // iOS: H.264 plays on every device and keeps a minute under the size limit; HEVC or 4K may not.
+        videoExportPreset: VideoExportPreset.H264_1280x720,
+        shouldDownloadFromNetwork: true,
       });
       add(assets.slice(0, room));
       if (assets.length > room) throw actsRefusal('galleryFull', { limit });
@@ -98,5 +103,5 @@ function GalleryEditor(): ReactNode {
 
 export function GalleryEditorScreen(): ReactNode {
   const { t } = useTranslation('acts');
-  return <WithAct title={t('media.title')}>{() => <GalleryEditor />}</WithAct>;
+  return <WithAct title={t('media.title')}>{({ id }) => <GalleryEditor actId={id} />}</WithAct>;
 }

@@ -7,20 +7,28 @@ import { useAppNavigation } from '../../navigation';
 
 const LOOKS = {
   listed: { icon: 'check-circle', tone: 'good' },
+  notBookable: { icon: 'alert-circle', tone: 'warn' },
   awaitingId: { icon: 'clock-outline', tone: 'warn' },
   paused: { icon: 'pause-circle', tone: 'warn' },
   draft: { icon: 'eye-off-outline', tone: 'muted' },
 } as const;
 
-function statusOf({ listed, published, queuedName }: EntertainerProfile): keyof typeof LOOKS {
-  if (published) return listed ? 'listed' : 'awaitingId';
-  return queuedName ? 'paused' : 'draft';
+interface Props {
+  act: EntertainerProfile;
+  /** False without an active service or without weekly hours. */
+  isBookable: boolean;
 }
 
-export function ListingCard({ act }: { act: EntertainerProfile }): ReactNode {
+function getListingStatus({ act, isBookable }: Props): keyof typeof LOOKS {
+  if (!act.published) return act.queuedName ? 'paused' : 'draft';
+  if (!act.listed) return 'awaitingId';
+  return isBookable ? 'listed' : 'notBookable';
+}
+
+export function ListingCard({ act, isBookable }: Props): ReactNode {
   const { t } = useTranslation('acts');
   const navigation = useAppNavigation();
-  const status = statusOf(act);
+  const status = getListingStatus({ act, isBookable });
   return (
     <Card>
       <View className="flex-row items-center gap-3">

@@ -17,8 +17,9 @@ import { useAppNavigation } from '../../navigation';
 import { useShare } from '../../useShare';
 import { WithAct } from '../WithAct';
 import { Checklist } from './Checklist';
-import { NewRequests, NextGig } from './ComingUp';
 import { ListingCard } from './ListingCard';
+import { NewRequests } from './NewRequests';
+import { NextGig } from './NextGig';
 import { useChecklist } from './useChecklist';
 
 const EDITORS = [
@@ -57,7 +58,8 @@ function Home({ act }: { act: EntertainerProfile }): ReactNode {
   const tasks = useChecklist(act);
   const publish = useAction('acts', 'publish');
   const pause = useAction('acts', 'pause');
-  const lacksService = tasks?.some(({ name, state }) => name === 'service' && state === 'open');
+  const openTasks = tasks?.filter(({ state }) => state === 'open').map(({ name }) => name) ?? [];
+  const lacksService = openTasks.includes('service');
   const askToPause = async (): Promise<void> => {
     if (
       await askToConfirm({
@@ -92,7 +94,7 @@ function Home({ act }: { act: EntertainerProfile }): ReactNode {
         )
       }
     >
-      <ListingCard act={act} />
+      <ListingCard act={act} isBookable={!lacksService && !openTasks.includes('hours')} />
       <NewRequests isListed={act.listed} />
       <NextGig />
       {tasks && <Checklist tasks={tasks} />}

@@ -17,11 +17,11 @@ import {
   FormText,
   IconButton,
   ListGroup,
-  Loaded,
   Screen,
   Segments,
   useLeaveGuard,
 } from '../../../components';
+import { LoadedScreen } from '../../../components/layout/LoadedScreen';
 import { useFormat } from '../../../locales/format';
 import { useRuntime } from '../../../provider/runtime';
 import { useDeleteActRecords, useSaveService } from '../../../services/acts/edits';
@@ -71,7 +71,7 @@ function ServiceForm({
   const release = useLeaveGuard(formState.isDirty);
   const onSuccess = (): void => {
     release();
-    navigation.popTo('StudioServices');
+    navigation.goBack();
   };
   const askToDelete = async ({ id, title }: Service): Promise<void> => {
     if (
@@ -169,15 +169,11 @@ export function ServiceEditorScreen({ route }: ScreenProps<'StudioService'>): Re
   const services = useOwnServices();
   return (
     <WithAct title={title}>
-      {() =>
-        services.data ? (
-          <ServiceForm services={services.data} serviceId={route.params?.serviceId} />
-        ) : (
-          <Screen title={title}>
-            <Loaded source={services}>{() => null}</Loaded>
-          </Screen>
-        )
-      }
+      {() => (
+        <LoadedScreen title={title} source={services}>
+          {(all) => <ServiceForm services={all} serviceId={route.params?.serviceId} />}
+        </LoadedScreen>
+      )}
     </WithAct>
   );
 }

@@ -1,6 +1,6 @@
 import {
-  boundaryAt,
   DAY,
+  getDurationMs,
   HOUR,
   minuteIn,
   suggestGigs,
@@ -13,9 +13,9 @@ import { ScrollView, View } from 'react-native';
 import { Chip, Notice } from '../../../components';
 import { useFormat } from '../../../locales/format';
 
-const USUAL_LENGTH = 3 * HOUR;
-/** Earlier hours are the tail of the night before: they can be typed, but aren't suggested. */
-const MORNING = 8 * 60;
+const DEFAULT_DURATION_MS = 3 * HOUR;
+/** An earlier start belongs to the previous night: it can be typed, but isn't suggested. */
+export const NIGHT_END_MINUTE = 6 * 60;
 
 interface Props {
   day: Day;
@@ -31,10 +31,10 @@ export function FreeTimes({ day, spans, timeZone, minHours, chosen, onChoose }: 
   const { t } = useTranslation('bookings', { keyPrefix: 'request' });
   const format = useFormat();
   const minuteOf = (at: Date): number => minuteIn(at, timeZone);
-  const lengthOf = ({ startAt, endAt }: Span): number => endAt.getTime() - startAt.getTime();
-  const wordsFor = (span: Span): string => {
+
+  const formatSpan = (span: Span): string => {
     const time = format.clock(minuteOf(span.startAt));
-    if (lengthOf(span) < DAY) return `${time} – ${format.clock(minuteOf(span.endAt))}`;
+    if (getDurationMs(span) < DAY) return `${time} – ${format.clock(minuteOf(span.endAt))}`;
     return minuteOf(span.startAt) === 0 ? t('allDay') : t('freeFrom', { time });
   };
   if (spans.length === 0)
@@ -46,20 +46,19 @@ export function FreeTimes({ day, spans, timeZone, minHours, chosen, onChoose }: 
       />
     );
 
-  const daytime = spans.filter(({ endAt }) => endAt > boundaryAt(day, MORNING, timeZone));
   const gigs = suggestGigs(spans, {
     day,
     timeZone,
-    wanted: chosen ? lengthOf(chosen) : USUAL_LENGTH,
-    shortest: (minHours ?? 1) * HOUR,
-  }).filter(({ startAt }) => minuteOf(startAt) >= MORNING);
+    preferredMs: chosen ? getDurationMs(chosen) : DEFAULT_DURATION_MS,
+    minimumMs: (minHours ?? 1) * HOUR,
+  }).filter(({ startAt }) => minuteOf(startAt) >= NIGHT_END_MINUTE);
   return (
     <View className="gap-1">
       <Notice
         icon="clock-check-outline"
         tone="good"
         title={t('freeOn', { day: format.day(day) })}
-        text={(daytime.length > 0 ? daytime : spans).map(wordsFor).join(' · ')}
+        text={spans.map(formatSpan).join(' · ')}
       />
       <ScrollView
         horizontal

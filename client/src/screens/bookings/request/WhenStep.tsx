@@ -1,18 +1,18 @@
-import { dayIn, roomForGig, type Day, type Span } from '@footlight/domain';
+import { dayIn, findBookableSpans, shiftDay, type Day, type Span } from '@footlight/domain';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceRow, Field, ListGroup, MonthGrid, Text, TimeField } from '../../../components';
 import { useFormat } from '../../../locales/format';
-import { useRuntime } from '../../../provider/runtime';
-import { FreeTimes } from './FreeTimes';
+import { useActWords } from '../../discover/cards/useActWords';
+import { FreeTimes, NIGHT_END_MINUTE } from './FreeTimes';
 import type { RequestDraft } from './useRequestForm';
 
 export function WhenStep({ draft }: { draft: RequestDraft }): ReactNode {
-  const { t } = useTranslation(['bookings', 'common']);
+  const { t } = useTranslation('bookings');
   const format = useFormat();
-  const { currency } = useRuntime().settings;
+  const words = useActWords();
   const { services, service, schedule, city, now } = draft;
   const { control } = draft.form;
   const choice = useController({ control, name: 'serviceId' });
@@ -24,29 +24,37 @@ export function WhenStep({ draft }: { draft: RequestDraft }): ReactNode {
   const [month, setMonth] = useState(day.field.value ?? today);
   const minHours = service?.minHours ?? null;
   const freeOn = (date: Day): Span[] =>
-    roomForGig({ schedule, minHours, now }, date, city.timeZone);
+    findBookableSpans({ schedule, minHours, now }, date, city.timeZone);
+
+  /** Names the night of an early start, since "Friday, 1 AM" is easily meant as Friday night. */
+  function describeNight(): string | undefined {
+    const date = day.field.value;
+    if (date === null || startMin === null || startMin >= NIGHT_END_MINUTE) return undefined;
+    return t('request.night', {
+      from: format.day(shiftDay(date, -1), { weekday: 'long' }),
+      to: format.day(date, { weekday: 'long' }),
+    });
+  }
 
   return (
     <>
+      {' '}
       <Field label={t('request.service')}>
         <ListGroup>
-          {services.map((each) => {
-            const price = format.price(each.rateCents, currency);
-            return (
-              <ChoiceRow
-                key={each.id}
-                title={each.title}
-                subtitle={
-                  each.minHours
-                    ? t('request.minHours', { hours: format.number(each.minHours) })
-                    : each.description
-                }
-                value={each.rateType === 'hourly' ? t('common:perHour', { price }) : price}
-                isChecked={each.id === service?.id}
-                onPress={() => choice.field.onChange(each.id)}
-              />
-            );
-          })}
+          {services.map((each) => (
+            <ChoiceRow
+              key={each.id}
+              title={each.title}
+              subtitle={
+                each.minHours
+                  ? t('request.minHours', { hours: format.number(each.minHours) })
+                  : each.description
+              }
+              value={words.rate(each)}
+              isChecked={each.id === service?.id}
+              onPress={() => choice.field.onChange(each.id)}
+            />
+          ))}
         </ListGroup>
       </Field>
       <Field
@@ -90,6 +98,7 @@ export function WhenStep({ draft }: { draft: RequestDraft }): ReactNode {
             value={startMin}
             onChange={start.field.onChange}
             error={start.fieldState.error && t('request.missing.start')}
+            hint={describeNight()}
           />
         </View>
         <View className="flex-1">

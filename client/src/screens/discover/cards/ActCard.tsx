@@ -1,4 +1,3 @@
-import type { Day } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,14 +9,13 @@ import { Rating } from './Rating';
 import { StartingRate } from './StartingRate';
 import { useActWords } from './useActWords';
 
-export function ActCard({ act, eventId, freeOn }: ActLinkProps & { freeOn?: Day }): ReactNode {
+export function ActCard({ act, day, eventId }: ActLinkProps): ReactNode {
   const { t } = useTranslation('discover');
   const format = useFormat();
   const words = useActWords();
-  const free =
-    freeOn && t('freeOn', { day: format.day(freeOn, { day: 'numeric', month: 'short' }) });
+  const free = day && t('freeOn', { day: format.day(day, { day: 'numeric', month: 'short' }) });
   return (
-    <ActLink act={act} eventId={eventId}>
+    <ActLink act={act} day={day} eventId={eventId}>
       <Picture mediaKey={act.coverKey} style={{ aspectRatio: 16 / 9 }} />
       <View className="gap-0.5 px-3.5 py-3">
         <View className="flex-row items-center justify-between gap-3">

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { PageMarks, Picture, Text } from '../../../components';
 import { ActCard } from './ActCard';
-import { ActLink } from './ActLink';
+import { ActLink, type RequestParams } from './ActLink';
 import { CheckedName } from './CheckedName';
 import { Rating } from './Rating';
 import { StartingRate } from './StartingRate';
@@ -13,10 +13,13 @@ import { useActWords } from './useActWords';
 const STEP = 240 + 12;
 
 /** A carousel that reaches through its padded parent to the screen's edges. */
-export function ActStrip({ acts, eventId }: { acts: ActSummary[]; eventId?: string }): ReactNode {
+export function ActStrip({
+  acts,
+  ...requestParams
+}: RequestParams & { acts: ActSummary[] }): ReactNode {
   const words = useActWords();
   const [index, setIndex] = useState(0);
-  if (acts.length === 1 && acts[0]) return <ActCard act={acts[0]} eventId={eventId} />;
+  if (acts.length === 1 && acts[0]) return <ActCard act={acts[0]} {...requestParams} />;
   return (
     <View className="-mx-4">
       <ScrollView
@@ -32,7 +35,7 @@ export function ActStrip({ acts, eventId }: { acts: ActSummary[]; eventId?: stri
         }}
       >
         {acts.map((act) => (
-          <ActLink key={act.id} act={act} eventId={eventId} className="w-60">
+          <ActLink key={act.id} act={act} {...requestParams} className="w-60">
             <Picture mediaKey={act.thumbKey} className="h-40" />
             <View className="gap-0.5 px-3.5 py-3">
               <CheckedName name={act.stageName} lines={1} />

@@ -8,6 +8,7 @@ import { useIsOnline } from '../../../provider/online';
 import { useOfferedServices } from '../../../services/discover/profile';
 import { useAppNavigation } from '../../navigation';
 import { useShare } from '../../useShare';
+import type { RequestParams } from '../cards/ActLink';
 import { SaveButton } from '../cards/SaveButton';
 import { useActWords } from '../cards/useActWords';
 import { ActEvents } from './ActEvents';
@@ -20,22 +21,19 @@ import { TrackRecord } from './TrackRecord';
 
 export function ActPresentation({
   act,
-  eventId,
-}: {
-  act: EntertainerProfile;
-  eventId?: string;
-}): ReactNode {
+  ...requestParams
+}: RequestParams & { act: EntertainerProfile }): ReactNode {
   const { t } = useTranslation('discover');
   const navigation = useAppNavigation();
   const share = useShare();
   const words = useActWords();
   const isOnline = useIsOnline();
   const isOwn = useAccount().id === act.id;
-  const services = useOfferedServices(act.id);
+  const services = useOfferedServices(act);
 
   function request(choice?: { day?: string; serviceId?: string }): void {
     if (isOwn) toast.news(t('profile.ownRequest'));
-    else navigation.navigate('BookingRequest', { actId: act.id, eventId, ...choice });
+    else navigation.navigate('BookingRequest', { actId: act.id, ...requestParams, ...choice });
   }
 
   const actions = (
@@ -98,7 +96,7 @@ export function ActPresentation({
       <TrackRecord act={act} />
       <OfferedServices
         services={services}
-        country={act.baseCity.country}
+
         onChoose={(serviceId) => request({ serviceId })}
       />
       {act.bio.trim() !== '' && (

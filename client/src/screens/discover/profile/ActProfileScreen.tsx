@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loaded, Screen, Skeleton } from '../../../components';
+import { EmptyState, Skeleton } from '../../../components';
+import { LoadedScreen } from '../../../components/layout/LoadedScreen';
 import { usePublicProfile } from '../../../services/discover/profile';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { ActPresentation } from './ActPresentation';
@@ -8,11 +9,10 @@ import { ActPresentation } from './ActPresentation';
 export function ActProfileScreen({ route }: ScreenProps<'ActProfile'>): ReactNode {
   const { t } = useTranslation('discover');
   const navigation = useAppNavigation();
-  const { actId, eventId } = route.params;
+  const { actId, ...requestParams } = route.params;
   const profile = usePublicProfile(actId);
-  if (profile.data) return <ActPresentation key={actId} act={profile.data} eventId={eventId} />;
 
-  const gone = (
+  const notFound = (
     <EmptyState
       icon="account-off-outline"
       title={t('profile.goneTitle')}
@@ -24,14 +24,13 @@ export function ActProfileScreen({ route }: ScreenProps<'ActProfile'>): ReactNod
     />
   );
   return (
-    <Screen>
-      <Loaded
-        source={profile}
-        skeleton={<Skeleton heights={[220, 56, 72, 76, 140]} />}
-        empty={gone}
-      >
-        {() => null}
-      </Loaded>
-    </Screen>
+    <LoadedScreen
+      title=""
+      source={profile}
+      skeleton={<Skeleton heights={[220, 56, 72, 76, 140]} />}
+      empty={notFound}
+    >
+      {(act) => <ActPresentation key={actId} act={act} {...requestParams} />}
+    </LoadedScreen>
   );
 }

@@ -23,11 +23,12 @@ export function FreeDays({ act, services = [], onChoose }: Props): ReactNode {
   const today = dayIn(now, act.baseCity.timeZone);
   const [month, setMonth] = useState(today);
   const schedule = usePublicSchedule(act.id);
+  const hasNoHours = schedule.data?.rules.length === 0;
   return (
     <>
       <Text variant="section">{t('days.title')}</Text>
       <Loaded
-        source={schedule}
+        source={hasNoHours ? { ...schedule, data: null } : schedule}
         skeleton={<Skeleton heights={[320]} />}
         empty={<Notice icon="calendar-blank-outline" text={t('days.empty')} />}
       >

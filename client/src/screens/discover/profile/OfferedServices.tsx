@@ -1,4 +1,4 @@
-import { maskContacts, type Service } from '@footlight/domain';
+import type { Service } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Loaded, Notice, Skeleton, Text } from '../../../components';
@@ -7,16 +7,15 @@ import { useActWords } from '../cards/useActWords';
 
 interface Props {
   services: Live<Service[]>;
-  /** The act's, for telling a phone number. */
-  country: string;
+
   onChoose(serviceId: string): void;
 }
 
-export function OfferedServices({ services, country, onChoose }: Props): ReactNode {
+export function OfferedServices({ services, onChoose }: Props): ReactNode {
   const { t } = useTranslation('discover');
   const words = useActWords();
-  const termsOf = ({ description, minHours }: Service): string =>
-    [maskContacts(description, country), minHours && t('services.minimum', { count: minHours })]
+  const formatTerms = ({ description, minHours }: Service): string =>
+    [description, minHours && t('services.minimum', { count: minHours })]
       .filter(Boolean)
       .join(' · ');
   return (
@@ -29,21 +28,19 @@ export function OfferedServices({ services, country, onChoose }: Props): ReactNo
       >
         {(offered) => (
           <ListGroup>
-            {[...offered]
-              .sort((a, b) => a.rateCents - b.rateCents)
-              .map((service) => (
-                <ListRow
-                  key={service.id}
-                  title={maskContacts(service.title, country)}
-                  subtitle={termsOf(service)}
-                  trailing={
-                    <Text variant="strong" tabular>
-                      {words.rate(service)}
-                    </Text>
-                  }
-                  onPress={() => onChoose(service.id)}
-                />
-              ))}
+            {offered.map((service) => (
+              <ListRow
+                key={service.id}
+                title={service.title}
+                subtitle={formatTerms(service)}
+                trailing={
+                  <Text variant="strong" tabular>
+                    {words.rate(service)}
+                  </Text>
+                }
+                onPress={() => onChoose(service.id)}
+              />
+            ))}
           </ListGroup>
         )}
       </Loaded>

@@ -44,7 +44,7 @@ export function Results({
         data={found.data}
         extraData={found.isOutdated}
         renderItem={({ item }) => (
-          <ActCard act={item} freeOn={found.isOutdated ? undefined : filters.day} />
+          <ActCard act={item} day={found.isOutdated ? undefined : filters.day} />
         )}
         onEndReached={found.loadMore}
         ListHeaderComponent={found.data?.length === 0 ? null : sorts}
