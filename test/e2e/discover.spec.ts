@@ -112,14 +112,18 @@ test('a long result loads more as it is scrolled', async ({ world, open }) => {
     .toBe(1);
 });
 
+async function addGallery(world, act) {
+  for (const item of await drawGallery(world, { ...AUSTIN_ACTS[0], id: act.id }, 0))
+    await world.collection('media').doc(item.id).set(item);
+}
+
 test('a profile plays its video, is saved and shared, and starts a request from a free day', async ({
   world,
   open,
 }) => {
   const { city, listAct, member } = await newTown(world);
   const act = await listAct({ stageName: 'Low Tide', bio: 'Call 212-555-0142 <b>now</b>' });
-  for (const item of await drawGallery(world, { ...AUSTIN_ACTS[0], id: act.id }, 0))
-    await world.collection('media').doc(item.id).set(item);
+  await addGallery(world, act);
   const event = await addEvent(world, { city, title: 'High Water', lineupIds: [act.id] });
   const page = await open(member.id, `/acts/${act.id}?eventId=${event.id}`, {
     permissions: ['clipboard-read', 'clipboard-write'],
@@ -160,6 +164,27 @@ test('a profile plays its video, is saved and shared, and starts a request from 
   await page.goto('/saved');
   await press(page, 'Remove Low Tide from saved');
   await expect(page.getByText('Nothing saved yet')).toBeVisible();
+});
+
+test('the media viewer stays closed when it is closed right after a page change', async ({
+  world,
+  open,
+}) => {
+  const { listAct, member } = await newTown(world);
+  const act = await listAct({ stageName: 'Low Tide' });
+  await addGallery(world, act);
+  const page = await open(member.id, `/acts/${act.id}`);
+  await press(page, 'Open photo 1 of 4');
+  await expect(page.getByRole('img', { name: 'Low Tide, 1 of 4' })).toBeVisible();
+
+  // Holds back the list's delayed scroll event until the viewer has closed.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await press(page, 'Next');
+  await expect(page.getByRole('img', { name: 'Low Tide, 2 of 4' })).toBeInViewport();
+  await press(page, 'Close');
+  await page.clock.runFor(1000);
+
+  await expect(page.getByRole('button', { name: 'Close' })).toHaveCount(0);
 });
 
 test('reviews come in pages, and pausing closes the profile to all but its owner', async ({

@@ -1,14 +1,32 @@
 import { expect } from '@playwright/test';
 
+const REPAINT_DELAY_MS = 400;
+
+const getSkeletons = (page) => page.getByTestId('skeleton').filter({ visible: true });
+
+/** Waits for any of the app's controls. The login switcher mounts earlier, outside the app. */
+export async function waitUntilMounted(page) {
+  const controls = page.locator('.bg-canvas').locator('[role="heading"], [role="button"]');
+  await expect(controls.filter({ visible: true }).first()).toBeVisible();
+}
+
+export async function waitUntilLoaded(page) {
+  await waitUntilMounted(page);
+  await expect.soft(getSkeletons(page), page.url()).toHaveCount(0);
+}
+
+export async function saveScreenshot(page, name, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await page.waitForTimeout(REPAINT_DELAY_MS);
+  await page.screenshot({
+    path: `screens/${name}-${colorScheme}.png`,
+    style: '[data-testid="login-switcher"] { display: none }',
+  });
+}
+
 /** Writes the screen to `screens/`, light and dark, once nothing on it is loading. */
 export async function capture(page, name) {
-  await expect(page.getByTestId('skeleton').filter({ visible: true })).toHaveCount(0);
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(400);
-    await page.screenshot({
-      path: `screens/${name}-${colorScheme}.png`,
-      style: '[data-testid="login-switcher"] { display: none }',
-    });
-  }
+  await expect(getSkeletons(page)).toHaveCount(0);
+  await saveScreenshot(page, name, 'dark');
+  await saveScreenshot(page, name, 'light');
 }

@@ -45,6 +45,8 @@ export function PagerTrack<Item extends { id: string }>({
       )}
       scrollEventThrottle={32}
       onScroll={({ nativeEvent }) => {
+        // A browser reports a last scroll event 100 ms late, with offset 0 if the list is gone by then.
+        if (nativeEvent.layoutMeasurement.width === 0) return;
         const page = Math.max(
           0,
           Math.min(items.length - 1, Math.round(nativeEvent.contentOffset.x / width)),
