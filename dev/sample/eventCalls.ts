@@ -9,6 +9,7 @@ import type { Sample } from './sample';
 import { row, SIGNED_IN, type SampleCall } from './SampleCall';
 
 const PROMOTER = ['promoter'] as const;
+const PROMOTER_OR_ADMIN = ['promoter', 'admin'] as const;
 const DOOR = ['doorStaff', 'promoter'] as const;
 // A link's secret is the permission.
 const LINK_HOLDER = ['applicant', ...SIGNED_IN] as const;
@@ -66,8 +67,8 @@ export function eventCalls(
     row('door', 'withdrawInvite', PROMOTER, () => inviteToDoor(world, event)),
     row('door', 'previewInvite', LINK_HOLDER, doorInvite),
     row('door', 'join', LINK_HOLDER, doorInvite),
-    row('sales', 'orderTickets', PROMOTER, { orderId: order.id }),
-    row('sales', 'refund', PROMOTER, { orderId: order.id, ticketIds: [tickets.spare.id] }),
+    row('sales', 'orderTickets', PROMOTER_OR_ADMIN, { orderId: order.id }),
+    row('sales', 'refund', PROMOTER_OR_ADMIN, { orderId: order.id, ticketIds: [tickets.spare.id] }),
     row('sales', 'exportOrders', PROMOTER, { eventId, language: 'en' }),
     row('events', 'save', PROMOTER, { ...ofDraft, requestKey: randomUUID(), details }),
     row('events', 'saveTier', PROMOTER, {

@@ -44,9 +44,10 @@ export async function passOn(
   world: World,
   { id: ticketId, holderId }: Pick<Ticket, 'id' | 'holderId'>,
   friendId: string,
-): Promise<void> {
+): Promise<Ticket> {
   const { token } = await world.call(holderId, 'tickets', 'offerTicket', { ticketId });
   await world.call(friendId, 'tickets', 'claimTicket', { ticketId, token });
+  return load(world.collection('tickets').doc(ticketId));
 }
 
 /** Many Members in one write, with their ids in order. Only the first has a sign-in. */

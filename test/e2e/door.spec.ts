@@ -1,7 +1,8 @@
 import { showReference } from '@footlight/domain';
 import { expect, test } from '../support/browser';
 import { addPerson } from '../../dev/world/people';
-import { addSoldNight, passOn, refundAsPromoter } from '../support/sales';
+import { passOn } from '../../dev/world/tickets';
+import { addSoldNight, refundAsPromoter } from '../support/sales';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 

@@ -11,10 +11,11 @@ import { expect, test } from 'vitest';
 import { addGuest, scanAtDoor, undoAtDoor } from '../../dev/world/door';
 import { addEvent } from '../../dev/world/events';
 import { addPerson } from '../../dev/world/people';
+import { passOn } from '../../dev/world/tickets';
 import { checkIn } from '../../server/src/features/door/checkIn';
 import { draftOrder } from '../../server/src/features/tickets/draftOrder';
 import { issueTickets } from '../../server/src/features/tickets/issueTickets';
-import { addSoldNight, attendanceOf, headCount, passOn, refundAsPromoter } from '../support/sales';
+import { addSoldNight, attendanceOf, headCount, refundAsPromoter } from '../support/sales';
 import { newWorld } from '../support/world';
 
 test('a second scan names the time of the first', async () => {
@@ -26,6 +27,8 @@ test('a second scan names the time of the first', async () => {
       id: ticket.id,
       holderName: 'Maya Okafor',
       tierName: 'General',
+      position: 1,
+      orderQty: 1,
       isGuest: false,
       state: 'valid',
       checkedInAt,
@@ -37,6 +40,12 @@ test('a second scan names the time of the first', async () => {
     ticket: { checkedInAt },
   });
   expect(await headCount(world, event)).toMatchObject({ admitted: 1, expected: 1 });
+});
+
+test("a scan returns the ticket's position in its order", async () => {
+  const { world, event, tickets } = await addSoldNight(newWorld(), { qty: 3 });
+  const { ticket } = await scanAtDoor(world, event, tickets[1].code);
+  expect(ticket).toMatchObject({ position: 2, orderQty: 3 });
 });
 
 test('a scan sent again with its key is admitted again, and counted once', async () => {

@@ -42,6 +42,8 @@ test('a search shows names and tiers only, and an empty one shows nobody', async
       id: ticket.id,
       holderName: 'Maya Okafor',
       tierName: 'General',
+      position: 1,
+      orderQty: 1,
       isGuest: false,
       state: 'valid',
       checkedInAt: null,

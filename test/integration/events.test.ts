@@ -1,7 +1,9 @@
 import { after, DAY, HOUR } from '@footlight/domain';
 import { describe, expect, test } from 'vitest';
+import { inviteToDoor, putOnDoor } from '../../dev/world/door';
 import { addPerson, addVerified } from '../../dev/world/people';
 import { buyTickets, holdTickets } from '../../dev/world/tickets';
+import { addFile } from '../../dev/world/verifications';
 import { list } from '../../server/src/core/read';
 import { departure } from '../../server/src/features/events/departure';
 import { endEvents } from '../../server/src/features/events/endEvents';
@@ -164,6 +166,17 @@ describe('a published event', () => {
     await refused(handBack(tickets[1]), 'notReturnable');
   });
 
+  test('with a new poster updates the copy on every order and ticket', async () => {
+    const { world, buyer, event, tier, edit } = await setUp();
+    await buyTickets(world, buyer.id, tier);
+    await holdTickets(world, buyer.id, tier);
+    const posterKey = await addFile(world, event.promoterId, 'public');
+    await edit({ posterKey });
+    const expected = { event: { posterKey } };
+    expect(await list(world.collection('orders').limit(5))).toMatchObject([expected, expected]);
+    expect(await list(world.collection('tickets').limit(5))).toMatchObject([expected]);
+  });
+
   test('with orders is cancelled, not deleted, and refunds the total that was shown', async () => {
     const { world, buyer, tier, act, edit, editTier } = await setUp();
     await buyTickets(world, buyer.id, tier, 4);
@@ -192,6 +205,20 @@ describe('a published event', () => {
     const { act, stored, storedTiers } = await setUp();
     await act('remove');
     expect([await stored(), await storedTiers()]).toEqual([null, []]);
+  });
+
+  test("is deleted with its door shifts and invitations, and no other event's", async () => {
+    const { world, buyer, event, act } = await setUp();
+    const { event: otherEvent } = await promote(world, { promoterId: event.promoterId });
+    for (const each of [event, otherEvent]) {
+      await putOnDoor(world, each, buyer.id);
+      await inviteToDoor(world, each);
+    }
+    await act('remove');
+    for (const name of ['doorShifts', 'doorInvites'])
+      expect(await list(world.collection(name).limit(5))).toMatchObject([
+        { eventId: otherEvent.id },
+      ]);
   });
 
   test('ends by itself, once, with its payout two days later', async () => {

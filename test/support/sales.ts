@@ -26,9 +26,3 @@ export function refundAsPromoter(world, event, ...tickets) {
     ticketIds: tickets.map(({ id }) => id),
   });
 }
-
-export async function passOn(world, { id: ticketId, holderId }, friendId) {
-  const { token } = await world.call(holderId, 'tickets', 'offerTicket', { ticketId });
-  await world.call(friendId, 'tickets', 'claimTicket', { ticketId, token });
-  return find(world.collection('tickets').doc(ticketId));
-}

@@ -14,7 +14,7 @@ export interface TurnoutTotals extends Turnout {
 export function admissionChange(tierId: string, at: Date, admitted: 1 | -1): Partial<Attendance> {
   return {
     tiers: { [tierId]: { admitted } },
-    quarters: { [bucketOf(at, QUARTER_HOUR)]: { admitted } },
+    quarters: { [bucketOf(at, QUARTER_HOUR)]: admitted },
   };
 }
 
@@ -42,12 +42,12 @@ export function checkInsByHour(
   const quarters = attendance?.quarters ?? {};
   const listed = hoursBetween(startAt, after(endAt, -1), timeZone).slice(0, MOST_HOURS);
   const busy = Object.keys(quarters)
-    .filter((key) => quarters[key]?.admitted)
+    .filter((key) => quarters[key])
     .map((key) => startOfHourIn(new Date(Number(key) * QUARTER_HOUR), timeZone));
   return [...new Set([...listed, ...busy].map(Number))]
     .sort((a, b) => a - b)
     .map((time) => ({
       startAt: new Date(time),
-      admitted: sumOverHour(quarters, QUARTER_HOUR, new Date(time), 'admitted'),
+      admitted: sumOverHour(new Date(time), QUARTER_HOUR, (key) => quarters[key]),
     }));
 }

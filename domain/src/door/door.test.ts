@@ -23,9 +23,9 @@ test('an event without tickets has a turnout of zero', () => {
 test('a check-in days before the start adds one bar, and an undone one adds none', () => {
   const key = (at) => bucketOf(new Date(at), QUARTER_HOUR);
   const quarters = {
-    [key('2027-06-01T10:00Z')]: { admitted: 0 },
-    [key('2027-06-02T10:00Z')]: { admitted: 1 },
-    [key('2027-06-12T21:50Z')]: { admitted: 5 },
+    [key('2027-06-01T10:00Z')]: 0,
+    [key('2027-06-02T10:00Z')]: 1,
+    [key('2027-06-12T21:50Z')]: 5,
   };
   const night = {
     startAt: new Date('2027-06-12T20:00Z'),

@@ -11,14 +11,14 @@ export interface Turnout {
 export interface Attendance {
   id: string;
   tiers: Counters<Turnout>;
-  /** By quarter hours since 1970, which add up to whole hours in every time zone. */
-  quarters?: Counters<Pick<Turnout, 'admitted'>>;
+  /** Check-in counts by quarter hours since 1970, which add up to whole hours in every time zone. */
+  quarters?: Partial<Record<string, number>>;
 }
 
 /** All that anyone but its holder learns of a ticket: no code, no price and no address. */
 export type DoorTicket = Pick<
   Ticket,
-  'id' | 'holderName' | 'tierName' | 'isGuest' | 'state' | 'checkedInAt'
+  'id' | 'holderName' | 'tierName' | 'position' | 'orderQty' | 'isGuest' | 'state' | 'checkedInAt'
 >;
 
 /** A scan that let someone in. Its id comes from the scan's key, so a repeat finds it. */

@@ -39,15 +39,9 @@ export function judgeTicket(
   return ticket.checkedInAt ? 'alreadyIn' : 'admitted';
 }
 
-export function doorTicketOf({
-  id,
-  holderName,
-  tierName,
-  isGuest,
-  state,
-  checkedInAt,
-}: Ticket): DoorTicket {
-  return { id, holderName, tierName, isGuest, state, checkedInAt };
+export function doorTicketOf(ticket: Ticket): DoorTicket {
+  const { id, holderName, tierName, position, orderQty, isGuest, state, checkedInAt } = ticket;
+  return { id, holderName, tierName, position, orderQty, isGuest, state, checkedInAt };
 }
 
 /** Nights overrun, so the door outlasts the listed end. After that, staff see no more names. */

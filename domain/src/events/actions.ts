@@ -48,6 +48,7 @@ export const eventsActions = {
 export const eventsRefusal = refusalsOf('events', [
   'endBeforeStart',
   'tooLong',
+  'tooFarAhead',
   'startInPast',
   'endInPast',
   'pinTooFar',
@@ -65,4 +66,5 @@ export const eventsRefusal = refusalsOf('events', [
   'tierHasOrders',
   'actUnavailable',
   'lineupFull',
+  'tooManyBookings',
 ]);

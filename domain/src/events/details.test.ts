@@ -23,12 +23,20 @@ test('times must run forwards, lie ahead and span two weeks at most', () => {
   expect(eventTimeProblem(night, startAt)).toBe('startInPast');
 });
 
+test('a draft ends within 18 months of today', () => {
+  expect(eventTimeProblem(night, new Date('2025-12-21'))).toBeNull();
+  expect(eventTimeProblem(night, new Date('2025-12-17'))).toBe('tooFarAhead');
+});
+
+test('a published event ends within 18 months of its publication', () => {
+  const saved = { startAt, publishedAt: new Date('2025-12-17') };
+  expect(eventTimeProblem(night, earlier, saved)).toBe('tooFarAhead');
+});
+
 test('a running event keeps its start, but cannot be ended in the past', () => {
   const now = after(startAt, 2 * HOUR);
-  expect(eventTimeProblem(night, now, startAt)).toBeNull();
-  expect(eventTimeProblem({ startAt, endAt: after(startAt, HOUR) }, now, startAt)).toBe(
-    'endInPast',
-  );
+  expect(eventTimeProblem(night, now, night)).toBeNull();
+  expect(eventTimeProblem({ startAt, endAt: after(startAt, HOUR) }, now, night)).toBe('endInPast');
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { addMonths } from 'date-fns/addMonths';
 import { z } from 'zod';
 import {
   boundaryAt,
@@ -21,6 +22,8 @@ export const EVENT_LIMITS = {
   venueName: 80,
   address: 160,
   days: 14,
+  /** From publication to the end. Keeps `EventSales.days` and `Attendance.quarters` under 1 MiB. */
+  monthsOnSale: 18,
   pinKm: 60,
   tiers: 8,
   tierName: 40,
@@ -48,7 +51,8 @@ export const eventDetailsSchema = pointSchema.extend({
 });
 
 export type EventDetails = z.output<typeof eventDetailsSchema>;
-export type EventTimeProblem = 'endBeforeStart' | 'tooLong' | 'startInPast' | 'endInPast';
+export type EventTimeProblem =
+  'endBeforeStart' | 'tooLong' | 'tooFarAhead' | 'startInPast' | 'endInPast';
 type WhenAndWhere = Pick<LiveEvent, 'startAt' | 'endAt' | 'venueName' | 'address' | 'lat' | 'lng'>;
 
 export function detailsOfEvent(event: LiveEvent): EventDetails {
@@ -70,15 +74,16 @@ export function detailsOfEvent(event: LiveEvent): EventDetails {
   };
 }
 
-/** `savedStartAt` may have passed, so that a running event can still be edited. */
+/** `saved.startAt` may be in the past, so that a running event can still be edited. */
 export function eventTimeProblem(
   { startAt, endAt }: Span,
   now: Date,
-  savedStartAt?: Date,
+  saved?: Pick<LiveEvent, 'startAt' | 'publishedAt'> | null,
 ): EventTimeProblem | null {
   if (endAt <= startAt) return 'endBeforeStart';
   if (endAt.getTime() - startAt.getTime() > EVENT_LIMITS.days * DAY) return 'tooLong';
-  if (startAt <= now && startAt.getTime() !== savedStartAt?.getTime()) return 'startInPast';
+  if (endAt > addMonths(saved?.publishedAt ?? now, EVENT_LIMITS.monthsOnSale)) return 'tooFarAhead';
+  if (startAt <= now && startAt.getTime() !== saved?.startAt.getTime()) return 'startInPast';
   return endAt <= now ? 'endInPast' : null;
 }
 

@@ -3,6 +3,8 @@ import { action, idSchema, type Actions } from '../core';
 import type { DoorTicket } from '../door/records';
 import { MAX_TICKETS_AN_ORDER } from '../tickets/selling';
 
+export const EXPORT_PAGE_SIZE = 10_000;
+
 export interface OrderTickets {
   tickets: DoorTicket[];
   /** The event's takings have left for the promoter, so no refund can start. */
@@ -14,8 +16,9 @@ export const salesActions = {
   refund: action<{ qty: number; refundCents: number }>()(
     z.object({ orderId: idSchema, ticketIds: z.array(idSchema).min(1).max(MAX_TICKETS_AN_ORDER) }),
   ),
-  exportOrders: action<{ csv: string }>()(
-    z.object({ eventId: idSchema, language: z.enum(['en', 'de']) }),
-    6,
+  /** Returns one page, newest first. Concatenating the pages' `csv` gives the file. */
+  exportOrders: action<{ csv: string; nextCursor: string | null }>()(
+    z.object({ eventId: idSchema, language: z.enum(['en', 'de']), cursor: idSchema.nullish() }),
+    30,
   ),
 } satisfies Actions;

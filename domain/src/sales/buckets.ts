@@ -8,16 +8,15 @@ export function bucketOf(instant: Date, length: number): string {
   return String(Math.floor(instant.getTime() / length));
 }
 
-/** Adds up one counter over the buckets of the hour that begins at `startAt`. */
-export function sumOverHour<Name extends string>(
-  buckets: Counters<Record<Name, number>>,
-  length: number,
+/** Sums `getCount` over the buckets of the hour that begins at `startAt`. */
+export function sumOverHour(
   startAt: Date,
-  name: Name,
+  bucketMs: number,
+  getCount: (bucketKey: string) => number | undefined,
 ): number {
   let sum = 0;
-  for (let offset = 0; offset < HOUR; offset += length) {
-    sum += buckets[bucketOf(after(startAt, offset), length)]?.[name] ?? 0;
+  for (let offset = 0; offset < HOUR; offset += bucketMs) {
+    sum += getCount(bucketOf(after(startAt, offset), bucketMs)) ?? 0;
   }
   return sum;
 }

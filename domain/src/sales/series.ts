@@ -12,8 +12,8 @@ export interface DaysTakings extends Takings {
 
 function takingsOfHour(minutes: Counters<Takings>, startAt: Date): Takings {
   return {
-    tickets: sumOverHour(minutes, MINUTE, startAt, 'tickets'),
-    cents: sumOverHour(minutes, MINUTE, startAt, 'cents'),
+    tickets: sumOverHour(startAt, MINUTE, (key) => minutes[key]?.tickets),
+    cents: sumOverHour(startAt, MINUTE, (key) => minutes[key]?.cents),
   };
 }
 

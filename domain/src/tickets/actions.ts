@@ -54,6 +54,7 @@ export const ticketsRefusal = refusalsOf('tickets', [
   'alreadyPaid',
   'alreadyRefunded',
   'payoutSent',
+  'ownCase',
   'notReturnable',
   'alreadyUsed',
   'passedOnTooOften',

@@ -49,6 +49,9 @@ export type TicketState = 'valid' | 'refunded' | 'cancelled';
 export interface Ticket {
   id: string;
   orderId: string;
+  /** From 1 to `orderQty`. */
+  position: number;
+  orderQty: number;
   /** Who paid, and gets any refund. */
   buyerId: string;
   holderId: string;

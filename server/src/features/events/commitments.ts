@@ -1,4 +1,10 @@
-import { EVENT_LIMITS, type Booking, type BookingState, type LiveEvent } from '@footlight/domain';
+import {
+  EVENT_LIMITS,
+  OPEN_BOOKING_STATES,
+  type Booking,
+  type BookingState,
+  type LiveEvent,
+} from '@footlight/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Context } from '../../core/context';
 import { list } from '../../core/read';
@@ -23,10 +29,9 @@ export async function commitmentsOf(
   event: LiveEvent,
   transaction?: Transaction,
 ): Promise<{ hasOrders: boolean; openBookings: number }> {
-  const has = async (name: 'orders' | 'tickets'): Promise<boolean> => {
-    const first = context.collection(name).where('eventId', '==', event.id).limit(1);
-    return (await list(first, transaction)).length > 0;
-  };
-  const open = await bookingsFor(context, event, ['requested', 'accepted', 'paid'], transaction);
-  return { hasOrders: (await has('orders')) || (await has('tickets')), openBookings: open.length };
+  const [orders, openBookings] = await Promise.all([
+    list(context.collection('orders').where('eventId', '==', event.id).limit(1), transaction),
+    bookingsFor(context, event, OPEN_BOOKING_STATES, transaction),
+  ]);
+  return { hasOrders: orders.length > 0, openBookings: openBookings.length };
 }

@@ -2,6 +2,7 @@ import { eventsRefusal, type LiveEvent } from '@footlight/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Context } from '../../core/context';
 import type { Handler } from '../../core/feature';
+import { listStaffRefs } from '../door/listStaffRefs';
 import { commitmentsOf } from './commitments';
 import { callOffLineup, invitationsTo } from './invitations';
 import { loadOwnEvent, tiersOf } from './ownEvent';
@@ -12,8 +13,10 @@ export async function eraseEvent(
   event: LiveEvent,
 ): Promise<void> {
   const tiers = await tiersOf(context, event.id, transaction);
+  const staffRefs = await listStaffRefs(context, transaction, event.id);
   callOffLineup(context, transaction, event, await invitationsTo(context, event.id, transaction));
   for (const { id } of tiers) transaction.delete(context.collection('ticketTiers').doc(id));
+  for (const ref of staffRefs) transaction.delete(ref);
   transaction.delete(context.collection('events').doc(event.id));
 }
 

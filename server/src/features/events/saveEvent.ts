@@ -56,8 +56,9 @@ export const saveEvent: Handler<'events', 'save'> = async (call, input) => {
   const status = await call.db.runTransaction(async (transaction) => {
     const exists = input.eventId ?? (await find(ref, transaction));
     const before = exists ? await loadEditableEvent(call, eventId, transaction) : null;
-    const problem = eventTimeProblem(details, call.now(), before?.startAt);
-    if (problem) throw eventsRefusal(problem, { days: EVENT_LIMITS.days });
+    const problem = eventTimeProblem(details, call.now(), before);
+    if (problem)
+      throw eventsRefusal(problem, { days: EVENT_LIMITS.days, months: EVENT_LIMITS.monthsOnSale });
     const city = requireCity(cityId);
     if (distanceKm(city, details) > EVENT_LIMITS.pinKm)
       throw eventsRefusal('pinTooFar', { km: EVENT_LIMITS.pinKm, city: city.name });

@@ -1,20 +1,28 @@
-import type { SalesRow } from '@footlight/domain';
+import { commonRefusal, EXPORT_PAGE_SIZE } from '@footlight/domain';
 import type { Handler } from '../../core/feature';
-import { pagesOf } from '../../core/read';
+import { list } from '../../core/read';
 import { loadOwnEvent } from '../events/ownEvent';
-import { ordersCsv } from './ordersCsv';
+import { formatOrdersCsv } from './ordersCsv';
 
 export const exportOrders: Handler<'sales', 'exportOrders'> = async (
   call,
-  { eventId, language },
+  { eventId, language, cursor },
 ) => {
   const { timeZone } = await loadOwnEvent(call, eventId);
-  const newestFirst = call
-    .collection('salesRows')
+  const salesRows = call.collection('salesRows');
+  let query = salesRows
     .where('promoterId', '==', call.uid)
     .where('eventId', '==', eventId)
-    .orderBy('soldAt', 'desc');
-  const rows: SalesRow[] = [];
-  for await (const page of pagesOf(newestFirst, 1000)) rows.push(...page);
-  return { csv: ordersCsv(rows.reverse(), timeZone, language) };
+    .orderBy('soldAt', 'desc')
+    .limit(EXPORT_PAGE_SIZE);
+  if (cursor) {
+    const lastRow = await salesRows.doc(cursor).get();
+    if (lastRow.data()?.eventId !== eventId) throw commonRefusal('notFound');
+    query = query.startAfter(lastRow);
+  }
+  const rows = await list(query);
+  return {
+    csv: formatOrdersCsv(rows, { timeZone, language, hasHeader: !cursor }),
+    nextCursor: rows[EXPORT_PAGE_SIZE - 1]?.id ?? null,
+  };
 };

@@ -50,30 +50,39 @@ const DIALECTS = {
   },
 } satisfies Record<Language, object>;
 
-/** Times are the venue's. */
-export function ordersCsv(rows: SalesRow[], timeZone: string, language: Language): string {
+interface CsvOptions {
+  timeZone: string;
+  language: Language;
+  /** False for every page after the first. */
+  hasHeader: boolean;
+}
+
+export function formatOrdersCsv(
+  rows: SalesRow[],
+  { timeZone, language, hasHeader }: CsvOptions,
+): string {
   const { delimiter, decimalMark, formerUser, kinds, header } = DIALECTS[language];
   const digits = rows[0] ? currencyDigits(rows[0].currency) : 0;
-  const amount = (cents: number): string =>
+  const formatAmount = (cents: number): string =>
     (cents / 10 ** digits).toFixed(digits).replace('.', decimalMark);
-  const clock = (instant: Date): string =>
+  const formatTime = (instant: Date): string =>
     new Date(minuteIn(instant, timeZone) * MINUTE).toISOString().slice(11, 16);
   const lines = rows.map((row) => [
-    `${dayIn(row.soldAt, timeZone)} ${clock(row.soldAt)}`,
+    `${dayIn(row.soldAt, timeZone)} ${formatTime(row.soldAt)}`,
     row.buyerName ?? formerUser,
     row.tierName,
     row.isGuest ? kinds.guest : kinds.bought,
     row.qty,
     row.refundedQty,
-    amount(row.cents),
-    amount(row.refundedCents),
-    amount(row.cents - row.refundedCents),
+    formatAmount(row.cents),
+    formatAmount(row.refundedCents),
+    formatAmount(row.cents - row.refundedCents),
     row.currency,
     row.id,
   ]);
-  return stringify([header, ...lines], {
+  return stringify(hasHeader ? [header, ...lines] : lines, {
     delimiter,
-    bom: true,
+    bom: hasHeader,
     escape_formulas: true,
     record_delimiter: 'windows',
     // Whichever mark a spreadsheet splits on, no part of a name becomes a cell of its own.

@@ -1,4 +1,12 @@
-import { after, DAY, eventCopyOf, type Ticket } from '@footlight/domain';
+import {
+  after,
+  DAY,
+  eventCopyOf,
+  type EventCopy,
+  type Order,
+  type Ticket,
+} from '@footlight/domain';
+import type { Transaction } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '../../core/context';
 import type { Job } from '../../core/feature';
@@ -9,21 +17,34 @@ import { inPages } from './inPages';
 
 const CATCH_UP_TIME = 2 * DAY;
 
-function updatePage(context: Context, eventId: string, page: Ticket[]): Promise<void> {
+/** Called for each page, so that the later of two concurrent edits wins. */
+async function loadEventCopy(
+  context: Context,
+  transaction: Transaction,
+  eventId: string,
+): Promise<EventCopy> {
+  return eventCopyOf(await load(context.collection('events').doc(eventId), transaction));
+}
+
+function updateOrders(context: Context, eventId: string, orders: Order[]): Promise<void> {
   return context.db.runTransaction(async (transaction) => {
-    // Read with each page, so that of two quick edits the later one wins.
-    const event = eventCopyOf(await load(context.collection('events').doc(eventId), transaction));
-    const stale = page.filter((ticket) => !isDeepStrictEqual(ticket.event, event));
+    const event = await loadEventCopy(context, transaction, eventId);
+    const stale = orders.filter((order) => !isDeepStrictEqual(order.event, event));
+    for (const { id } of stale) transaction.update(context.collection('orders').doc(id), { event });
+  });
+}
+
+function updateTickets(context: Context, eventId: string, tickets: Ticket[]): Promise<void> {
+  return context.db.runTransaction(async (transaction) => {
+    const event = await loadEventCopy(context, transaction, eventId);
+    const stale = tickets.filter((ticket) => !isDeepStrictEqual(ticket.event, event));
     for (const { id } of stale)
       transaction.update(context.collection('tickets').doc(id), { event });
-    for (const id of new Set(stale.map(({ orderId }) => orderId))) {
-      transaction.update(context.collection('orders').doc(id), { event });
-    }
     const { title, startAt, timeZone, venueName, changedAt } = event;
-    const untold = stale.filter(
+    const unnotified = stale.filter(
       (ticket) => ticket.state === 'valid' && !isDeepStrictEqual(ticket.event.changedAt, changedAt),
     );
-    for (const userId of new Set(untold.map(({ holderId }) => holderId))) {
+    for (const userId of new Set(unnotified.map(({ holderId }) => holderId))) {
       notify(context, transaction, {
         id: fixedId('changed', eventId, String(changedAt?.getTime()), userId),
         userId,
@@ -35,10 +56,14 @@ function updatePage(context: Context, eventId: string, page: Ticket[]): Promise<
   });
 }
 
-/** Brings the tickets' copies up to date, and tells holders if `changedAt` moved. Safe to repeat. */
-export function announceEventChange(context: Context, eventId: string): Promise<void> {
-  return inPages(context.collection('tickets').where('eventId', '==', eventId), (page) =>
-    updatePage(context, eventId, page),
+/** Updates the event's copy on orders and tickets, and notifies holders of a new `changedAt`. Idempotent. */
+export async function announceEventChange(context: Context, eventId: string): Promise<void> {
+  // Tickets go last, because `resumeAnnouncements` detects an interrupted run by a stale ticket.
+  await inPages(context.collection('orders').where('eventId', '==', eventId), (orders) =>
+    updateOrders(context, eventId, orders),
+  );
+  await inPages(context.collection('tickets').where('eventId', '==', eventId), (tickets) =>
+    updateTickets(context, eventId, tickets),
   );
 }
 

@@ -23,10 +23,12 @@ export function issueTickets(
       ending: null,
       paidAt: context.now(),
     });
-    for (const id of ticketIdsOf(order)) {
+    for (const [index, id] of ticketIdsOf(order).entries()) {
       transaction.create(context.collection('tickets').doc(id), {
         ...{ id, orderId, buyerId, eventId, event, tierId, tierName, priceCents, currency },
         ...newHolder(buyerId, order.buyerName),
+        position: index + 1,
+        orderQty: qty,
         isGuest: order.isGuest,
         formerCodes: [],
         state: 'valid',
@@ -34,7 +36,7 @@ export function issueTickets(
         orderedAt: order.createdAt,
       });
     }
-    if (order.isGuest && buyerId === order.promoterId) continue;
+    if (order.isGuest) continue;
     notify(context, transaction, {
       userId: buyerId,
       kind: 'ticketsReady',

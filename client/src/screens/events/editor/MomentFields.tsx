@@ -27,6 +27,7 @@ export function MomentFields({ control, edge }: Props): ReactNode {
     error &&
     t(`errors.${error.message as DetailsProblem}`, {
       days: EVENT_LIMITS.days,
+      months: EVENT_LIMITS.monthsOnSale,
       defaultValue: t('errors.required'),
     });
   return (

@@ -91,7 +91,7 @@ export function detailsFormSchema(event: LiveEvent | null): z.ZodType<EventDetai
       const endAt = instant(lastDay, endMin, event?.endAt);
       if (!startAt) return refuse('startMin', 'skippedTime');
       if (!endAt) return refuse('endMin', 'skippedTime');
-      const problem = eventTimeProblem({ startAt, endAt }, new Date(), event?.startAt);
+      const problem = eventTimeProblem({ startAt, endAt }, new Date(), event);
       if (problem) return refuse(problem === 'startInPast' ? 'startDay' : 'endDay', problem);
 
       const { lat, lng } = event?.city.id === city.id ? event : city;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components';
 import { useRuntime } from '../../../provider/runtime';
 import { useCall, useWrite } from '../../../services/core/actions';
+import { fetchOrdersCsv } from '../../../services/sales/exportOrders';
 
 export function ExportButton({ event }: { event: LiveEvent }): ReactNode {
   const { t, i18n } = useTranslation('sales');
@@ -11,7 +12,7 @@ export function ExportButton({ event }: { event: LiveEvent }): ReactNode {
   const call = useCall();
   const download = useWrite(async () => {
     const language = i18n.language === 'de' ? 'de' : 'en';
-    const { csv } = await call('sales', 'exportOrders', { eventId: event.id, language });
+    const csv = await fetchOrdersCsv(call, event.id, language);
     const name = foldText(`${event.title} ${t('views.orders')}`).replace(/ /g, '-');
     await sharing.saveFile({ name: `${name}.csv`, contentType: 'text/csv', text: csv });
   });
