@@ -9,7 +9,7 @@ import type { Routes } from '../Routes';
 export type EventsParams = {
   Events: undefined;
   EventDetail: { eventId: string };
-  EventEditor: { eventId?: string; step?: EditorStep } | undefined;
+  EventEditor: { eventId?: string; step?: EditorStep; tierId?: string } | undefined;
   EventOverview: { eventId: string };
   LineupInvitations: undefined;
 };

@@ -6,7 +6,7 @@ import type { Routes } from '../Routes';
 
 export type TicketsParams = {
   MyTickets: undefined;
-  EventTickets: { eventId: string };
+  EventTickets: { eventId: string; orderId?: string };
   Order: { orderId: string };
   ClaimTicket: { ticketId: string; token: string };
 };

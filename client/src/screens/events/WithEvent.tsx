@@ -1,7 +1,8 @@
 import type { LiveEvent } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loaded, Screen, Skeleton } from '../../components';
+import { EmptyState, Skeleton } from '../../components';
+import { LoadedScreen } from '../../components/layout/LoadedScreen';
 import type { Live } from '../../services/core/live';
 import { useAppNavigation } from '../navigation';
 
@@ -15,7 +16,6 @@ export function WithEvent({
 }): ReactNode {
   const { t } = useTranslation('events');
   const navigation = useAppNavigation();
-  if (source.data) return children(source.data);
   const missing = (
     <EmptyState
       icon="calendar-question"
@@ -28,10 +28,13 @@ export function WithEvent({
     />
   );
   return (
-    <Screen>
-      <Loaded source={source} skeleton={<Skeleton heights={[220, 64, 72, 72]} />} empty={missing}>
-        {() => null}
-      </Loaded>
-    </Screen>
+    <LoadedScreen
+      title=""
+      source={source}
+      skeleton={<Skeleton heights={[220, 64, 72, 72]} />}
+      empty={missing}
+    >
+      {children}
+    </LoadedScreen>
   );
 }

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Button, Loaded, Screen, Segments, Skeleton } from '../../components';
 import { LoadedScreen } from '../../components/layout/LoadedScreen';
 import { useNow } from '../../provider/now';
+import { combineLive } from '../../services/core/combineLive';
 import { useAttendance } from '../../services/door/attendance';
 import { useEventTiers, useOwnEvent } from '../../services/events/events';
 import { useEventSales } from '../../services/sales/figures';
@@ -63,28 +64,18 @@ function EventFigures({
           showsVerticalScrollIndicator={false}
           contentContainerClassName="grow gap-3 px-4 pb-6"
         >
-          <Loaded source={tiers} skeleton={SKELETON}>
-            {(list) =>
-              // No figures yet is a state of its own, and not a missing record.
-              view === 'sales' ? (
-                <Loaded
-                  source={sales}
-                  skeleton={SKELETON}
-                  empty={<SalesView event={event} tiers={list} sales={null} />}
-                >
-                  {(data) => <SalesView event={event} tiers={list} sales={data} />}
-                </Loaded>
-              ) : (
-                <Loaded
-                  source={attendance}
-                  skeleton={SKELETON}
-                  empty={<AttendanceView event={event} tiers={list} attendance={null} />}
-                >
-                  {(data) => <AttendanceView event={event} tiers={list} attendance={data} />}
-                </Loaded>
-              )
-            }
-          </Loaded>
+          {view === 'sales' ? (
+            <Loaded source={combineLive({ tiers, sales }, (parts) => parts)} skeleton={SKELETON}>
+              {(parts) => <SalesView event={event} {...parts} />}
+            </Loaded>
+          ) : (
+            <Loaded
+              source={combineLive({ tiers, attendance }, (parts) => parts)}
+              skeleton={SKELETON}
+            >
+              {(parts) => <AttendanceView event={event} {...parts} />}
+            </Loaded>
+          )}
         </ScrollView>
       )}
     </Screen>

@@ -1,4 +1,5 @@
 import { bundleTickets, type TicketBundle } from '@footlight/domain';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,9 +21,13 @@ import { TicketFace } from './TicketFace';
 
 function Wallet({ tickets }: Pick<TicketBundle, 'tickets'>): ReactNode {
   const { t } = useTranslation('tickets');
-  const [wanted, setIndex] = useState(0);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  // By id, so that the code on screen stays when a friend claims an earlier ticket.
+  const [selectedId, setSelectedId] = useState<string>();
+  const ticket = tickets.find(({ id }) => id === selectedId) ?? tickets[0];
+  const index = tickets.indexOf(ticket);
+  const setIndex = (nextIndex: number): void => setSelectedId(tickets[nextIndex]?.id);
   const total = tickets.length;
-  const index = Math.min(wanted, total - 1);
   return (
     <>
       <ChangeNotice tickets={tickets} />
@@ -31,9 +36,7 @@ function Wallet({ tickets }: Pick<TicketBundle, 'tickets'>): ReactNode {
         items={tickets}
         index={index}
         onIndexChange={setIndex}
-        renderItem={(ticket, page) => (
-          <TicketFace ticket={ticket} position={page + 1} total={total} />
-        )}
+        renderItem={(item, page) => <TicketFace ticket={item} position={page + 1} total={total} />}
       />
       {total > 1 && (
         <View className="-my-2 flex-row items-center">
@@ -54,21 +57,22 @@ function Wallet({ tickets }: Pick<TicketBundle, 'tickets'>): ReactNode {
           />
         </View>
       )}
-      <TicketActions ticket={tickets[index] ?? tickets[0]} />
+      <TicketActions key={ticket.id} ticket={ticket} />
     </>
   );
 }
 
 export function EventTicketsScreen({ route }: ScreenProps<'EventTickets'>): ReactNode {
-  const { eventId } = route.params;
+  const { eventId, orderId } = route.params;
   const { t } = useTranslation('tickets');
   const navigation = useAppNavigation();
   const source = useEventTickets(eventId);
-  const [bundle] = bundleTickets(source.data ?? [], useNow());
+  const tickets = source.data?.filter((ticket) => !orderId || ticket.orderId === orderId);
+  const [bundle] = bundleTickets(tickets ?? [], useNow());
   return (
     <Screen title={t('mine.title')} offlineText={t('mine.offline')}>
       <Loaded
-        source={source}
+        source={{ ...source, data: tickets }}
         skeleton={<Skeleton heights={[500, 104]} />}
         empty={
           <EmptyState

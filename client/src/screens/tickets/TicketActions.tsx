@@ -6,36 +6,51 @@ import { ListGroup, ListRow, toast, useTheme } from '../../components';
 import { useNow } from '../../provider/now';
 import { useAction } from '../../services/core/actions';
 import { useOrder } from '../../services/tickets/orders';
+import { DirectionsRow } from '../events/DirectionsRow';
 import { useAppNavigation } from '../navigation';
-import { useShare } from '../useShare';
-import { DirectionsRow } from './DirectionsRow';
 import { useGiveBack } from './useGiveBack';
+import { useSendTicket } from './useSendTicket';
 
 export function TicketActions({ ticket }: { ticket: Ticket }): ReactNode {
   const { t } = useTranslation('tickets');
   const navigation = useAppNavigation();
   const { colors } = useTheme();
   const now = useNow();
-  const share = useShare();
-  const offer = useAction('tickets', 'offerTicket');
+  const send = useSendTicket(ticket);
   const withdraw = useAction('tickets', 'withdrawOffer');
   const returning = useGiveBack();
   const { id: ticketId, eventId, orderId, event } = ticket;
-  const hasReceipt = ticket.buyerId === ticket.holderId && ticket.priceCents > 0;
+  const isBuyer = ticket.buyerId === ticket.holderId;
+  const hasReceipt = isBuyer && ticket.priceCents > 0;
   const paymentId = useOrder(hasReceipt ? orderId : null).data?.paymentId;
   const canSend = !transferRefusal(ticket, now);
   const isOffered = ticket.claimToken !== null;
 
-  const spinnerWhile = ({ isPending }: { isPending: boolean }): ReactNode =>
+  const renderSpinner = ({ isPending }: { isPending: boolean }): ReactNode =>
     isPending ? <ActivityIndicator color={colors.muted} /> : undefined;
-  const shareLink = ({ token }: { token: string }): void =>
-    void share(t('send.message', { title: event.title }), `/claim/${ticketId}/${token}`).catch(
-      toast.refusal,
-    );
 
   return (
     <ListGroup>
-      <DirectionsRow event={event} />
+      {canSend && (
+        <ListRow
+          icon="send"
+          title={t(isOffered ? 'send.again' : 'send.action')}
+          subtitle={t('send.explained')}
+          trailing={renderSpinner(send)}
+          onPress={send.mutate}
+        />
+      )}
+      {canSend && isOffered && (
+        <ListRow
+          icon="link-variant-off"
+          title={t('send.withdraw')}
+          trailing={renderSpinner(withdraw)}
+          onPress={() =>
+            withdraw.mutate({ ticketId }, { onSuccess: () => toast.done(t('send.withdrawn')) })
+          }
+        />
+      )}
+      <DirectionsRow event={event} title={t('ticket.directions')} />
       {hasReceipt && (
         <ListRow
           icon="receipt-text"
@@ -47,40 +62,22 @@ export function TicketActions({ ticket }: { ticket: Ticket }): ReactNode {
           }
         />
       )}
-      {canSend && (
-        <ListRow
-          icon="send"
-          title={t(isOffered ? 'send.again' : 'send.action')}
-          subtitle={t('send.explained')}
-          trailing={spinnerWhile(offer)}
-          onPress={() =>
-            ticket.claimToken
-              ? shareLink({ token: ticket.claimToken })
-              : offer.mutate({ ticketId }, { onSuccess: shareLink })
-          }
-        />
-      )}
-      {canSend && isOffered && (
-        <ListRow
-          icon="link-variant-off"
-          title={t('send.withdraw')}
-          trailing={spinnerWhile(withdraw)}
-          onPress={() =>
-            withdraw.mutate({ ticketId }, { onSuccess: () => toast.done(t('send.withdrawn')) })
-          }
-        />
-      )}
       <ListRow
         icon="calendar-star"
         title={t('ticket.event')}
         onPress={() => navigation.navigate('EventDetail', { eventId })}
+      />
+      <ListRow
+        icon="lifebuoy"
+        title={t('ticket.help')}
+        onPress={() => navigation.navigate('Support', isBuyer ? { orderId } : undefined)}
       />
       {!returnRefusal(ticket, now) && (
         <ListRow
           icon="undo-variant"
           tone="accent-ink"
           title={t(ticket.priceCents > 0 ? 'giveBack.paid' : 'giveBack.free')}
-          trailing={spinnerWhile(returning)}
+          trailing={renderSpinner(returning)}
           onPress={() => void returning.giveBack([ticket])}
         />
       )}

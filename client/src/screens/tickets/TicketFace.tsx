@@ -1,4 +1,4 @@
-import { showReference, type Ticket } from '@footlight/domain';
+import { isDoorClosed, showReference, type Ticket } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,7 +20,10 @@ export function TicketFace({ ticket, position, total }: Props): ReactNode {
   const { colors } = useTheme();
   const format = useFormat();
   const { event, checkedInAt } = ticket;
-  const spent = spentAs(ticket, useNow());
+  const now = useNow();
+  // The door stays open after `event.endAt`, so an unused ticket keeps its code until it closes.
+  const canCheckIn = ticket.state === 'valid' && !checkedInAt && !isDoorClosed(event, now);
+  const spent = canCheckIn ? null : spentAs(ticket, now);
   return (
     <EventStub event={event} className="mx-4 grow">
       <View className="items-center gap-1">

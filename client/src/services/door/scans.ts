@@ -1,8 +1,8 @@
 import type { DoorTicket, Refusal, ScanOutcome } from '@footlight/domain';
-import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useAction, useCall, useWrite } from '../core/actions';
 import { toRefusal } from '../core/refusals';
+import { useIdempotencyKey } from '../core/useIdempotencyKey';
 
 export type Presented = { code: string } | { ticketId: string };
 
@@ -17,49 +17,57 @@ export interface Scan {
 export interface DoorScans {
   /** This device's, newest first. */
   recent: Scan[];
-  check(presented: Presented): Promise<Scan>;
+  /** Resolves with null if the call fails; `recent` then holds the error. */
+  check(presented: Presented): Promise<Scan | null>;
+  /** As `check`, but rejects if the call fails. */
+  checkOrThrow(presented: Presented): Promise<Scan>;
   undo(ticket: DoorTicket): Promise<void>;
 }
 
 const RECENT_SCANS = 20;
 
-/** Scans never wait for each other, so a slow or bad one holds up nobody behind it. */
-export function useDoorScans(eventId: string, onAnswer: (scan: Scan) => void): DoorScans {
+/** Scans run concurrently, so a slow or invalid one doesn't delay the next. */
+export function useDoorScans(eventId: string, onResult: (scan: Scan) => void): DoorScans {
   const call = useCall();
+  const sendWithKey = useIdempotencyKey();
   const [recent, setRecent] = useState<Scan[]>([]);
-  // A call that got no answer may still have let the person in. Its key makes a second try say so.
-  const unanswered = useRef(new Map<string, string>());
   const options = { showsOwnError: true };
-  const scan = useWrite(
+  const scanCode = useWrite(
     (input: { code: string; key: string }) => call('door', 'scan', { ...input, eventId }),
     options,
   );
   const admit = useAction('door', 'admit', options);
   const undo = useAction('door', 'undo', options);
 
+  function recordResult(result: Scan): Scan {
+    setRecent((scans) => scans.map((scan) => (scan.key === result.key ? result : scan)));
+    onResult(result);
+    return result;
+  }
+
+  async function sendScan(presented: Presented, key: string): Promise<Scan> {
+    const pending: Scan = { key, presented, outcome: 'checking', ticket: null };
+    setRecent((scans) =>
+      [pending, ...scans.filter((scan) => scan.key !== key)].slice(0, RECENT_SCANS),
+    );
+    try {
+      const result = await ('code' in presented
+        ? scanCode.mutateAsync({ ...presented, key })
+        : admit.mutateAsync({ ...presented, eventId, key }));
+      return recordResult({ ...pending, ...result });
+    } catch (error) {
+      recordResult({ ...pending, outcome: 'failed', error: toRefusal(error) });
+      throw error;
+    }
+  }
+
+  const checkOrThrow: DoorScans['checkOrThrow'] = (presented) =>
+    sendWithKey(presented, (key) => sendScan(presented, key));
+
   return {
     recent,
-    async check(presented) {
-      const subject = JSON.stringify(presented);
-      const key = unanswered.current.get(subject) ?? randomUUID();
-      unanswered.current.set(subject, key);
-      const asked: Scan = { key, presented, outcome: 'checking', ticket: null };
-      setRecent((scans) =>
-        [asked, ...scans.filter((each) => each.key !== key)].slice(0, RECENT_SCANS),
-      );
-      const asking =
-        'code' in presented
-          ? scan.mutateAsync({ ...presented, key })
-          : admit.mutateAsync({ ...presented, eventId, key });
-      const answered = await asking.then(
-        (result): Scan => ({ ...asked, ...result }),
-        (error: unknown): Scan => ({ ...asked, outcome: 'failed', error: toRefusal(error) }),
-      );
-      if (!answered.error) unanswered.current.delete(subject);
-      setRecent((scans) => scans.map((each) => (each.key === key ? answered : each)));
-      onAnswer(answered);
-      return answered;
-    },
+    checkOrThrow,
+    check: (presented) => checkOrThrow(presented).catch(() => null),
     async undo({ id, checkedInAt }) {
       if (!checkedInAt) return;
       await undo.mutateAsync({ eventId, ticketId: id, checkedInAt: checkedInAt.toISOString() });

@@ -1,5 +1,6 @@
 import {
   EVENT_LIMITS,
+  OPEN_BOOKING_STATES,
   type Booking,
   type LineupInvitation,
   type LiveEvent,
@@ -32,7 +33,7 @@ export function useOpenLineupBookings({ id, promoterId }: LiveEvent): Live<Booki
       bookings,
       where('eventId', '==', id),
       where('customerId', '==', promoterId),
-      where('state', 'in', ['requested', 'accepted', 'paid']),
+      where('state', 'in', OPEN_BOOKING_STATES),
       limit(EVENT_LIMITS.bookings),
     ),
   );

@@ -1,7 +1,6 @@
 import { guestSchema, MAX_TICKETS_AN_ORDER, seatsLeftIn, type TicketTier } from '@footlight/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -16,7 +15,7 @@ import {
   Sheet,
   toast,
 } from '../../../components';
-import { useAction } from '../../../services/core/actions';
+import { useAddGuest } from '../../../services/door/guests';
 
 interface Props {
   eventId: string;
@@ -27,8 +26,7 @@ interface Props {
 
 export function AddGuestSheet({ eventId, tiers, isOpen, onClose }: Props): ReactNode {
   const { t } = useTranslation('door');
-  const [lastTry, setLastTry] = useState<{ subject: string; key: string }>();
-  const add = useAction('door', 'addGuest', { showsOwnError: true });
+  const add = useAddGuest();
   const firstWithRoom = tiers.find((each) => seatsLeftIn(each) > 0) ?? tiers[0];
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(guestSchema),
@@ -38,17 +36,12 @@ export function AddGuestSheet({ eventId, tiers, isOpen, onClose }: Props): React
   const { value: qty, onChange: setQty } = useController({ control, name: 'qty' }).field;
 
   const submit = handleSubmit((guest) => {
-    // Trying the same guest again keeps its key, in case the first try went through unanswered.
-    const subject = JSON.stringify(guest);
-    const key = lastTry?.subject === subject ? lastTry.key : randomUUID();
-    setLastTry({ subject, key });
     const onSuccess = (): void => {
       reset({ ...guest, name: '', qty: 1 });
-      setLastTry(undefined);
       onClose();
       toast.done(t('guests.added', { name: guest.name }));
     };
-    add.mutate({ ...guest, eventId, key }, { onSuccess });
+    add.mutate({ ...guest, eventId }, { onSuccess });
   });
 
   return (

@@ -12,10 +12,10 @@ export function CodeEntry({ check }: Pick<DoorScans, 'check'>): ReactNode {
   const submit = async (): Promise<void> => {
     if (!readTicketMark(code)) return setRefusedCode(code);
     setRefusedCode(undefined);
-    const { outcome } = await check({ code });
-    // A typing slip stays to be corrected, and the next person's code isn't wiped.
-    if (outcome !== 'notATicket' && outcome !== 'failed')
-      setCode((now) => (now === code ? '' : now));
+    const scan = await check({ code });
+    // Keeps a mistyped code for correction, and a newer code that was typed during the call.
+    if (scan && scan.outcome !== 'notATicket')
+      setCode((current) => (current === code ? '' : current));
   };
 
   return (

@@ -2,7 +2,7 @@ import { turnoutOf, type Attendance, type LiveEvent } from '@footlight/domain';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { Button, Card, IconButton, Notice, Screen, Skeleton } from '../../../components';
 import { MeterRow } from '../../../components/chart/MeterRow';
 import { useFormat } from '../../../locales/format';
@@ -11,9 +11,10 @@ import { useDoorScans } from '../../../services/door/scans';
 import { CodeEntry } from './CodeEntry';
 import { NameSearchSheet } from './NameSearchSheet';
 import { RecentScans } from './RecentScans';
-import { buzzFor } from './scanLooks';
+import { playScanHaptic } from './scanLooks';
 import { ScanVerdict } from './ScanVerdict';
 import { useDoorCamera } from './useDoorCamera';
+import { useScanText } from './useScanText';
 import { Viewfinder } from './Viewfinder';
 
 interface Props {
@@ -26,7 +27,12 @@ export function Door({ event, attendance }: Props): ReactNode {
   const { number } = useFormat();
   const { openSettings } = useRuntime().platform.scanner;
   const camera = useDoorCamera();
-  const scans = useDoorScans(event.id, buzzFor);
+  const { formatTitle } = useScanText(event.timeZone);
+  const scans = useDoorScans(event.id, (scan) => {
+    playScanHaptic(scan);
+    // iOS has no live regions.
+    AccessibilityInfo.announceForAccessibility(formatTitle(scan));
+  });
   const [prefersTyping, setPrefersTyping] = useState(false);
   const [isSearching, setIsSearching] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);

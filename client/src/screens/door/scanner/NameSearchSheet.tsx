@@ -18,7 +18,7 @@ import {
 import { useFormat } from '../../../locales/format';
 import { useAnswer, useWrite } from '../../../services/core/actions';
 import type { DoorScans } from '../../../services/door/scans';
-import { useScanWords } from './scanLooks';
+import { useScanText } from './useScanText';
 
 interface Props {
   event: LiveEvent;
@@ -30,7 +30,7 @@ interface Props {
 export function NameSearchSheet({ event, scans, onClose }: Props): ReactNode {
   const { t } = useTranslation('door');
   const format = useFormat();
-  const words = useScanWords(event.timeZone);
+  const scanText = useScanText(event.timeZone);
   const [typed, setTyped] = useState('');
   const name = useDebounced(typed);
   const enabled = nameSearchFor(name) !== null;
@@ -44,10 +44,9 @@ export function NameSearchSheet({ event, scans, onClose }: Props): ReactNode {
     async (ticket: DoorTicket): Promise<string | null> => {
       const scan = await (ticket.checkedInAt
         ? scans.undo(ticket)
-        : scans.check({ ticketId: ticket.id }));
-      if (scan?.error) throw scan.error;
+        : scans.checkOrThrow({ ticketId: ticket.id }));
       await matches.refetch({ cancelRefetch: false });
-      return scan && scan.outcome !== 'admitted' ? words.title(scan) : null;
+      return scan && scan.outcome !== 'admitted' ? scanText.formatTitle(scan) : null;
     },
     { showsOwnError: true },
   );
@@ -67,7 +66,7 @@ export function NameSearchSheet({ event, scans, onClose }: Props): ReactNode {
       ) : (
         <Pill tone="accent-ink" label={t('search.void')} />
       );
-    const subtitle = [words.kind(ticket), since].filter(Boolean).join(' · ');
+    const subtitle = [scanText.formatTicket(ticket), since].filter(Boolean).join(' · ');
     return <ListRow key={id} title={holderName} subtitle={subtitle} trailing={trailing} />;
   };
   const note = (text: string): ReactNode => (

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Icon, ListGroup, ListRow, toast } from '../../../components';
 import { useFormat } from '../../../locales/format';
 import type { DoorScans, Scan } from '../../../services/door/scans';
-import { SCAN_LOOKS, useScanWords } from './scanLooks';
+import { SCAN_LOOKS } from './scanLooks';
+import { useScanText } from './useScanText';
 
 export function RecentScans({
   scans,
@@ -14,13 +15,13 @@ export function RecentScans({
 }): ReactNode {
   const { t } = useTranslation(['door', 'common']);
   const format = useFormat();
-  const words = useScanWords(timeZone);
+  const scanText = useScanText(timeZone);
   if (scans.recent.length === 0) return null;
 
   const titleOf = (scan: Scan): string =>
     scan.outcome === 'admitted' && scan.ticket?.checkedInAt
       ? t('checkedInAt', { time: format.time(scan.ticket.checkedInAt, timeZone) })
-      : words.title(scan);
+      : scanText.formatTitle(scan);
   const actionFor = ({ outcome, ticket, presented }: Scan): ReactNode => {
     if (outcome === 'failed')
       return (
@@ -51,7 +52,11 @@ export function RecentScans({
             <Icon name={SCAN_LOOKS[scan.outcome].icon} tone={SCAN_LOOKS[scan.outcome].tone} />
           }
           title={titleOf(scan)}
-          subtitle={scan.ticket ? words.detail(scan) : undefined}
+          subtitle={
+            scan.ticket
+              ? `${scan.ticket.holderName} · ${scanText.formatTicket(scan.ticket)}`
+              : undefined
+          }
           trailing={actionFor(scan)}
         />
       ))}

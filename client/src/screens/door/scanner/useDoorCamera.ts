@@ -1,5 +1,6 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { useRuntime } from '../../../provider/runtime';
 
 export interface DoorCamera {
@@ -11,7 +12,7 @@ export interface DoorCamera {
 export function useDoorCamera(): DoorCamera {
   const { scanner } = useRuntime().platform;
   const [state, setState] = useState<DoorCamera['state']>('starting');
-  const [, requestPermission] = useCameraPermissions({ get: false });
+  const [, requestPermission, getPermission] = useCameraPermissions({ get: false });
   const isStarting = state === 'starting';
 
   useEffect(() => {
@@ -23,6 +24,15 @@ export function useDoorCamera(): DoorCamera {
     }
     start().then(setState, () => setState('broken'));
   }, [isStarting, requestPermission, scanner]);
+
+  // Android keeps the app running while the permission is granted in its settings.
+  useEffect(() => {
+    if (state !== 'denied') return undefined;
+    const subscription = AppState.addEventListener('change', async (appState) => {
+      if (appState === 'active' && (await getPermission()).granted) setState('starting');
+    });
+    return () => subscription.remove();
+  }, [state, getPermission]);
 
   return { state, retry: () => setState('starting'), reportBroken: () => setState('broken') };
 }

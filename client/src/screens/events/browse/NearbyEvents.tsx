@@ -1,23 +1,27 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, EmptyState, Loaded, LongList, Segments, Skeleton } from '../../../components';
+import { Chip, EmptyState, Loaded, Segments, Skeleton } from '../../../components';
 import { useNearbyEvents, type EventFilters } from '../../../services/events/nearby';
 import type { SearchArea } from '../../../services/places/area';
 import { useAppNavigation } from '../../navigation';
-import { EventCard } from './EventCard';
+import { EventList } from './EventList';
 import { EventMap } from './EventMap';
 import { FilterBar } from './FilterBar';
 
 const NO_FILTERS: EventFilters = { dates: null, category: null };
 const VIEWS = ['list', 'map'] as const;
+/** The list loads more on scrolling. The map shows all its pins at once. */
+const MIN_EVENT_COUNTS = { list: 6, map: 200 };
 
 export function NearbyEvents({ area }: { area: SearchArea }): ReactNode {
   const { t } = useTranslation('events');
   const navigation = useAppNavigation();
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
   const [filters, setFilters] = useState(NO_FILTERS);
-  const nearby = useNearbyEvents(area, filters);
+  const isFocused = useIsFocused();
+  const nearby = useNearbyEvents(area, filters, { minCount: MIN_EVENT_COUNTS[view], isFocused });
   const city = area.city.name;
   const search = JSON.stringify([area.point, filters]);
   const empty =
@@ -67,15 +71,10 @@ export function NearbyEvents({ area }: { area: SearchArea }): ReactNode {
               key={search}
               area={area}
               events={events}
-              onMore={nearby.hasMore ? nearby.loadMore : undefined}
+              onMore={nearby.hasMore && !nearby.isLoadingMore ? nearby.loadMore : undefined}
             />
           ) : (
-            <LongList
-              key={search}
-              data={events}
-              renderItem={({ item }) => <EventCard event={item} />}
-              onEndReached={nearby.loadMore}
-            />
+            <EventList key={search} pages={nearby} />
           )
         }
       </Loaded>

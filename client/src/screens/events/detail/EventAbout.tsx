@@ -1,7 +1,8 @@
-import type { LiveEvent } from '@footlight/domain';
+import { eventCopyOf, type LiveEvent } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, ListGroup, ListRow, Text } from '../../../components';
+import { DirectionsRow } from '../DirectionsRow';
 
 export function EventAbout({ event }: { event: LiveEvent }): ReactNode {
   const { t } = useTranslation('events');
@@ -15,10 +16,9 @@ export function EventAbout({ event }: { event: LiveEvent }): ReactNode {
         </Card>
       )}
       <ListGroup>
-        <ListRow
-          icon="map-marker-outline"
+        <DirectionsRow
+          event={eventCopyOf(event)}
           title={event.venueName || t('overview.noVenue')}
-          subtitle={[event.address, event.city.name].filter(Boolean).join(', ')}
         />
         <ListRow
           icon="bullhorn-variant-outline"

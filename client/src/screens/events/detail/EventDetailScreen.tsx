@@ -7,7 +7,10 @@ import { useNow } from '../../../provider/now';
 import { useEvent } from '../../../services/events/events';
 import { useAddToCalendar } from '../../calendar/useAddToCalendar';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
-import { usePurchase } from '../../tickets/usePurchase';
+import { BuyButton } from '../../tickets/purchase/BuyButton';
+import { OwnSeats } from '../../tickets/purchase/OwnSeats';
+import { TierList } from '../../tickets/purchase/TierList';
+import { usePurchase } from '../../tickets/purchase/usePurchase';
 import { useShare } from '../../useShare';
 import { WithEvent } from '../WithEvent';
 import { EventAbout } from './EventAbout';
@@ -43,14 +46,15 @@ function EventDetail({ event }: { event: LiveEvent }): ReactNode {
     <Screen
       hero={<Picture mediaKey={event.posterKey} className="aspect-[5/3]" />}
       actions={actions}
-      footer={isAhead && purchase.footer}
+      footer={isAhead && purchase.tiers.data && <BuyButton purchase={purchase} />}
     >
       <EventHeading event={event} />
       <EventNotice event={event} phase={eventPhase(event, now)} />
       {isAhead && (
         <>
           <Text variant="section">{t('steps.tickets')}</Text>
-          {purchase.tiers}
+          <OwnSeats eventId={event.id} hold={purchase.hold} />
+          <TierList purchase={purchase} />
         </>
       )}
       <EventAbout event={event} />

@@ -5,6 +5,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormText, SelectField } from '../../../components';
 import { useAccount } from '../../../provider/account';
+import { useFormDraft } from '../../../services/core/useFormDraft';
 import { usePhotoUpload } from '../../media/usePhotoUpload';
 import { CityField } from '../../places/CityField';
 import { detailsFormOf, detailsFormSchema } from './detailsForm';
@@ -18,11 +19,13 @@ export function DetailsStep({ event }: { event: LiveEvent | null }): ReactNode {
   const { city } = useAccount();
   const upload = usePhotoUpload({ audience: 'public' });
   const { save, isSaving } = useSaveEvent(event);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(detailsFormSchema(event)),
     values: detailsFormOf(event, city),
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
+  useFormDraft(`eventDetails.${event?.id ?? 'new'}`, form);
+  const { control, handleSubmit, formState } = form;
   return (
     <EditorPage
       step="details"

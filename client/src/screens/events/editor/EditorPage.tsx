@@ -16,7 +16,7 @@ interface Props extends PropsWithChildren {
   /** Stores a step's form before the page moves on. */
   submit?: SubmitStep;
   /** Takes the place of Continue. */
-  finish?: ReactNode;
+  mainAction?: ReactNode;
 }
 
 /** A draft goes through the steps in turn. A published event is edited one part at a time. */
@@ -26,7 +26,7 @@ export function EditorPage({
   isDirty = false,
   isBusy,
   submit,
-  finish,
+  mainAction,
   children,
 }: Props): ReactNode {
   const { t } = useTranslation(['events', 'common']);
@@ -64,7 +64,7 @@ export function EditorPage({
     <View className="flex-row gap-3">
       {index > 0 && <Button look="quiet" label={t('editor.previous')} onPress={() => move(-1)} />}
       <View className="flex-1">
-        {finish ?? (
+        {mainAction ?? (
           <Button
             needsNetwork
             label={t('common:continue')}

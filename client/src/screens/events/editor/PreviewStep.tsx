@@ -2,11 +2,13 @@ import type { LiveEvent } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListGroup, ListRow, Picture, toast } from '../../../components';
+import { useNow } from '../../../provider/now';
 import { useAction } from '../../../services/core/actions';
 import { useAppNavigation } from '../../navigation';
 import { EventAbout } from '../detail/EventAbout';
 import { EventHeading } from '../detail/EventHeading';
 import { EditorPage } from './EditorPage';
+import { listIncompleteSteps } from './steps';
 import { TierRows } from './TierRows';
 import { useVerificationGate } from './useVerificationGate';
 
@@ -16,17 +18,12 @@ export function PreviewStep({ event }: { event: LiveEvent }): ReactNode {
   const onceVerified = useVerificationGate();
   const publish = useAction('events', 'publish');
   const eventId = event.id;
-  const gaps = (
-    [
-      { step: 'venue', reason: 'needsVenue', isOpen: !event.venueName || !event.address },
-      { step: 'tickets', reason: 'needsTier', isOpen: event.fromPriceCents === null },
-    ] as const
-  ).filter(({ isOpen }) => isOpen);
+  const incompleteSteps = listIncompleteSteps(event, useNow());
   const onSuccess = (): void => {
     toast.done(t('editor.published'));
     navigation.popTo('EventOverview', { eventId });
   };
-  const finish = (
+  const publishButton = (
     <Button
       needsNetwork
       label={t('editor.publish')}
@@ -35,10 +32,10 @@ export function PreviewStep({ event }: { event: LiveEvent }): ReactNode {
     />
   );
   return (
-    <EditorPage step="preview" event={event} finish={finish}>
-      {gaps.length > 0 && (
+    <EditorPage step="preview" event={event} mainAction={publishButton}>
+      {incompleteSteps.length > 0 && (
         <ListGroup>
-          {gaps.map(({ step, reason }) => (
+          {incompleteSteps.map(({ step, reason }) => (
             <ListRow
               key={step}
               icon="alert"

@@ -1,16 +1,39 @@
-import type { LiveEvent, TicketTier } from '@footlight/domain';
-import { useState, type ReactNode } from 'react';
+import { EVENT_LIMITS, type LiveEvent } from '@footlight/domain';
+import { useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Notice } from '../../../components';
+import { useEventTiers } from '../../../services/events/events';
+import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { EditorPage } from './EditorPage';
 import { TierRows } from './TierRows';
 import { TierSheet } from './TierSheet';
 
+const NEW_TIER_ID = 'new';
+
 export function TicketsStep({ event }: { event: LiveEvent }): ReactNode {
   const { t } = useTranslation('events');
-  const [editing, setEditing] = useState<{ tier?: TicketTier } | null>(null);
+  const navigation = useAppNavigation();
+  // In the route, so that a reload reopens the sheet.
+  const openTierId = useRoute<ScreenProps<'EventEditor'>['route']>().params?.tierId;
+  const setOpenTierId = (tierId?: string): void => navigation.setParams({ tierId });
+  const tiers = useEventTiers(event.id).data;
+  const openTier = tiers?.find(({ id }) => id === openTierId);
+  const isEmpty = tiers?.length === 0;
+  const addButton = (
+    <Button
+      look={isEmpty ? 'main' : 'quiet'}
+      icon="plus"
+      label={t('tiers.add')}
+      disabled={
+        tiers?.length === EVENT_LIMITS.tiers &&
+        t('errors.tooManyTiers', { max: EVENT_LIMITS.tiers })
+      }
+      onPress={() => setOpenTierId(NEW_TIER_ID)}
+    />
+  );
   return (
-    <EditorPage step="tickets" event={event}>
+    <EditorPage step="tickets" event={event} mainAction={isEmpty ? addButton : undefined}>
       <TierRows
         event={event}
         empty={
@@ -20,16 +43,18 @@ export function TicketsStep({ event }: { event: LiveEvent }): ReactNode {
             body={t('tiers.noneBody')}
           />
         }
-        onEdit={(tier) => setEditing({ tier })}
+        onEdit={({ id }) => setOpenTierId(id)}
       />
-      <Button look="quiet" icon="plus" label={t('tiers.add')} onPress={() => setEditing({})} />
+      {tiers && !isEmpty && addButton}
       <Notice
         icon="cash-check"
         tone="good"
         title={t('tiers.noFeesTitle')}
         text={t('tiers.noFees')}
       />
-      {editing && <TierSheet event={event} tier={editing.tier} onClose={() => setEditing(null)} />}
+      {(openTier || openTierId === NEW_TIER_ID) && (
+        <TierSheet event={event} tier={openTier} onClose={() => setOpenTierId(undefined)} />
+      )}
     </EditorPage>
   );
 }

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { askToConfirm, Button, ErrorNotice, FormText, Sheet } from '../../../components';
 import { useFormat } from '../../../locales/format';
 import { useAction } from '../../../services/core/actions';
+import { useFormDraft } from '../../../services/core/useFormDraft';
 import { DeadlineField } from './DeadlineField';
 import { tierFormOf, tierFormSchema } from './tierForm';
 
@@ -25,32 +26,30 @@ export function TierSheet({ event, tier, onClose }: Props): ReactNode {
   const { t } = useTranslation(['events', 'common']);
   const format = useFormat();
   const [requestKey] = useState(randomUUID);
-  const [isAsking, setIsAsking] = useState(false);
   const save = useAction('events', 'saveTier', { showsOwnError: true });
   const removal = useAction('events', 'removeTier', { showsOwnError: true });
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty },
-  } = useForm({
+  const form = useForm({
     resolver: zodResolver(tierFormSchema(event, format.locale)),
     defaultValues: tierFormOf(event, tier, format),
   });
+  useFormDraft(`eventTier.${event.id}.${tier?.id ?? 'new'}`, form);
+  const { control, handleSubmit } = form;
+  const { isDirty } = form.formState;
   const { id: eventId, currency } = event;
   const closeAfter = { onSuccess: onClose };
   const submit = handleSubmit((details) =>
     save.mutate({ eventId, tierId: tier?.id, requestKey, details }, closeAfter),
   );
-  // The sheet steps aside for a question, and keeps what was typed.
-  const ask = async (words: 'common:discard' | 'tiers.remove', then: () => void): Promise<void> => {
-    setIsAsking(true);
-    const agrees = await askToConfirm({
-      title: t(`${words}.title`),
-      body: t(`${words}.body`),
-      confirmLabel: t(`${words}.confirm`),
-    });
-    setIsAsking(false);
-    if (agrees) then();
+  const confirm = async (
+    key: 'common:discard' | 'tiers.remove',
+    onConfirmed: () => void,
+  ): Promise<void> => {
+    const question = {
+      title: t(`${key}.title`),
+      body: t(`${key}.body`),
+      confirmLabel: t(`${key}.confirm`),
+    };
+    if (await askToConfirm(question)) onConfirmed();
   };
   const footer = (
     <>
@@ -67,7 +66,9 @@ export function TierSheet({ event, tier, onClose }: Props): ReactNode {
           label={t('tiers.remove.confirm')}
           isBusy={removal.isPending}
           onPress={() =>
-            void ask('tiers.remove', () => removal.mutate({ eventId, tierId: tier.id }, closeAfter))
+            void confirm('tiers.remove', () =>
+              removal.mutate({ eventId, tierId: tier.id }, closeAfter),
+            )
           }
         />
       )}
@@ -75,10 +76,10 @@ export function TierSheet({ event, tier, onClose }: Props): ReactNode {
   );
   return (
     <Sheet
-      isOpen={!isAsking}
+      isOpen
       title={t(tier ? 'tiers.edit' : 'tiers.add')}
       footer={footer}
-      onClose={() => (isDirty ? void ask('common:discard', onClose) : onClose())}
+      onClose={() => (isDirty ? void confirm('common:discard', onClose) : onClose())}
     >
       <FormText
         control={control}

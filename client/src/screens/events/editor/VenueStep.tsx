@@ -13,6 +13,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 import { Field, FormText } from '../../../components';
 import { useRuntime } from '../../../provider/runtime';
+import { useFormDraft } from '../../../services/core/useFormDraft';
 import { useMapTowns } from '../../../services/events/towns';
 import { EditorPage } from './EditorPage';
 import { useSaveEvent } from './useSaveEvent';
@@ -25,10 +26,14 @@ export function VenueStep({ event }: { event: LiveEvent }): ReactNode {
   const { PinPicker } = useRuntime().platform.map;
   const towns = useMapTowns(event.city);
   const { save, isSaving } = useSaveEvent(event);
-  const least = event.status === 'draft' ? 0 : 1;
-  const { control, handleSubmit, formState } = useForm({
+  const minLength = event.status === 'draft' ? 0 : 1;
+  const form = useForm({
     resolver: zodResolver(
-      z.object({ venueName: venueName.min(least), address: address.min(least), pin: pointSchema }),
+      z.object({
+        venueName: venueName.min(minLength),
+        address: address.min(minLength),
+        pin: pointSchema,
+      }),
     ),
     values: {
       venueName: event.venueName,
@@ -37,6 +42,8 @@ export function VenueStep({ event }: { event: LiveEvent }): ReactNode {
     },
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
+  useFormDraft(`eventVenue.${event.id}`, form);
+  const { control, handleSubmit, formState } = form;
   return (
     <EditorPage
       step="venue"

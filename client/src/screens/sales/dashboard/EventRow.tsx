@@ -15,16 +15,12 @@ export function EventRow({ event, sales }: { event: LiveEvent; sales?: EventSale
   return (
     <Tappable
       className="flex-row items-center gap-3 py-3"
-      onPress={() =>
-        navigation.navigate(event.status === 'draft' ? 'EventEditor' : 'EventOverview', {
-          eventId: event.id,
-        })
-      }
+      onPress={() => navigation.navigate('EventOverview', { eventId: event.id })}
     >
       <Picture mediaKey={event.posterKey} className="h-[72px] w-[72px] rounded-control" />
       <View className="flex-1 gap-0.5">
         <Text variant="card" numberOfLines={2}>
-          {event.title || t('dashboard.untitled')}
+          {event.title}
         </Text>
         <Text variant="caption" numberOfLines={2}>
           {[format.date(event.startAt, event.timeZone), event.venueName]

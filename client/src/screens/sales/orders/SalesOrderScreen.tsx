@@ -76,7 +76,9 @@ function SalesOrder({ row }: { row: SalesRow }): ReactNode {
             icon="send"
             title={t('order.send.title')}
             subtitle={t('order.send.body')}
-            onPress={() => navigation.navigate('EventTickets', { eventId: row.eventId })}
+            onPress={() =>
+              navigation.navigate('EventTickets', { eventId: row.eventId, orderId: row.id })
+            }
           />
         )}
       </ListGroup>
@@ -94,10 +96,10 @@ function SalesOrder({ row }: { row: SalesRow }): ReactNode {
       <Loaded source={order} skeleton={<Skeleton heights={[160]} />}>
         {({ tickets }) => (
           <ListGroup title={t('order.tickets')}>
-            {tickets.map((ticket, index) => (
+            {tickets.map((ticket) => (
               <ListRow
                 key={ticket.id}
-                title={t('order.ticket', { number: index + 1, total: row.qty })}
+                title={t('order.ticket', { number: ticket.position, total: row.qty })}
                 subtitle={standingOf(ticket)}
                 trailing={actionFor(ticket)}
               />

@@ -3,11 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ListRow, Notice, Screen, Text } from '../../../components';
-import { useHeldTickets } from '../../../services/tickets/heldTickets';
+import { useEventTickets } from '../../../services/tickets/heldTickets';
 import { useAppNavigation } from '../../navigation';
 import { useShare } from '../../useShare';
 import { Celebration } from './Celebration';
 import { OrderSummary } from './OrderSummary';
+import { SpareTickets } from './SpareTickets';
 
 const FRESH_FOR = 15 * MINUTE;
 
@@ -15,8 +16,8 @@ export function PaidOrder({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('tickets');
   const navigation = useAppNavigation();
   const share = useShare();
-  // Saves the new tickets on the device now, in case they are first opened without a signal.
-  useHeldTickets();
+  // Also stores the new tickets on the device, in case they are first opened offline.
+  const heldTickets = useEventTickets(order.eventId).data ?? [];
   const [isFresh] = useState(() => Date.now() - (order.paidAt?.getTime() ?? 0) < FRESH_FOR);
   const { eventId } = order;
   const count = order.qty - order.refundedQty;
@@ -43,9 +44,10 @@ export function PaidOrder({ order }: { order: Order }): ReactNode {
       ) : (
         <Notice icon="check-circle" tone="good" title={t('order.confirmed')} />
       )}
+      <SpareTickets order={order} heldTickets={heldTickets} />
       <OrderSummary order={order}>
         <ListRow
-          icon="account-multiple-plus"
+          icon="export-variant"
           title={t('order.invite')}
           onPress={() => void share(order.event.title, `/events/${eventId}`)}
         />

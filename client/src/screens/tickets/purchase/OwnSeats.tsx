@@ -1,10 +1,10 @@
 import type { Order } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ListGroup, ListRow } from '../../components';
-import { useHeldTickets } from '../../services/tickets/heldTickets';
-import { useAppNavigation } from '../navigation';
-import { HoldCountdown } from './HoldCountdown';
+import { Button, Card, ListGroup, ListRow } from '../../../components';
+import { useHeldTickets } from '../../../services/tickets/heldTickets';
+import { useAppNavigation } from '../../navigation';
+import { HoldCountdown } from '../HoldCountdown';
 
 /** What the person already has for an event: tickets, or seats that wait for payment. */
 export function OwnSeats({ eventId, hold }: { eventId: string; hold: Order | null }): ReactNode {

@@ -1,23 +1,21 @@
-import { MAX_TICKETS_AN_ORDER, type SalesStop, type TicketTier } from '@footlight/domain';
+import { MAX_TICKETS_AN_ORDER } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Counter, Pill, Text } from '../../components';
-import { useFormat } from '../../locales/format';
+import { Card, Counter, Pill, Text } from '../../../components';
+import { useFormat } from '../../../locales/format';
+import type { TierAvailability } from './usePurchase';
 
-interface Props {
-  tier: TicketTier;
-  left: number;
-  stop: SalesStop | null;
+interface Props extends TierAvailability {
   qty: number;
   onChange(qty: number): void;
 }
 
-export function TierCard({ tier, left, stop, qty, onChange }: Props): ReactNode {
+export function TierCard({ tier, seatsLeft, stop, qty, onChange }: Props): ReactNode {
   const { t } = useTranslation('tickets');
   const format = useFormat();
   const price = tier.priceCents === 0 ? t('free') : format.price(tier.priceCents, tier.currency);
-  const isOnSale = left > 0 && !stop;
+  const isOnSale = seatsLeft > 0 && !stop;
   return (
     <Card
       role="group"
@@ -28,9 +26,9 @@ export function TierCard({ tier, left, stop, qty, onChange }: Props): ReactNode 
       <View className="flex-1 gap-0.5">
         <Text variant="strong">{`${tier.name} · ${price}`}</Text>
         {isOnSale && (
-          <Text variant="caption">{t('tier.left', { seats: format.number(left) })}</Text>
+          <Text variant="caption">{t('tier.left', { seats: format.number(seatsLeft) })}</Text>
         )}
-        {left === 0 && (
+        {seatsLeft === 0 && (
           <Text variant="caption">
             {t('tier.allGone', { seats: format.number(tier.quantity) })}
           </Text>
@@ -40,11 +38,11 @@ export function TierCard({ tier, left, stop, qty, onChange }: Props): ReactNode 
         <Counter
           label={tier.name}
           value={qty}
-          max={Math.min(left, MAX_TICKETS_AN_ORDER)}
+          max={Math.min(seatsLeft, MAX_TICKETS_AN_ORDER)}
           onChange={onChange}
         />
       ) : (
-        <Pill label={t(`stops.${left === 0 || !stop ? 'soldOut' : stop}`)} />
+        <Pill label={t(`stops.${seatsLeft === 0 || !stop ? 'soldOut' : stop}`)} />
       )}
     </Card>
   );
