@@ -35,6 +35,7 @@ export function peopleCalls(
       body: 'About this order',
       orderId: order.id,
     }),
+    row('admin', 'countQueues', ADMIN, {}),
     row('support', 'take', ADMIN, supportChat),
     row('support', 'reply', ADMIN, { ...supportChat, key: randomUUID(), body: 'Here it is.' }),
     row('support', 'close', ADMIN, supportChat),
@@ -72,6 +73,7 @@ export function peopleCalls(
       roles: [],
     }),
     row('account', 'addRole', SIGNED_IN, { role: 'promoter' }),
+    row('account', 'removeRole', SIGNED_IN, { role: 'promoter' }),
     row('account', 'setAvatar', ['customer'], async () => ({
       key: await storePhoto(world, ids.customer, 'public'),
     })),

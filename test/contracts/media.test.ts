@@ -11,11 +11,16 @@ import { mediaRouter } from '../../dev/standIns/media/mediaRouter';
 import { plainPhoto } from '../../dev/world/verifications';
 import { mediaContract } from './mediaContract';
 
+const CHAT_READERS = {
+  talk: ['owner', 'friend'],
+  evidence: ['owner', 'friend', 'admin'],
+  support_owner: ['owner', 'admin'],
+};
 const vault = new LocalMediaVault(await mkdtemp(`${tmpdir()}/footlight-media-`));
 const people = {
   uidOf: async (token) => token || null,
   isAdmin: async (uid) => uid === 'admin',
-  takesPart: async (uid, id) => id === 'talk' && ['owner', 'friend'].includes(uid),
+  canReadChat: async (uid, id) => CHAT_READERS[id].includes(uid),
 };
 const server = express().use(mediaRouter(vault, people)).listen(0, LOOPBACK);
 await once(server, 'listening');

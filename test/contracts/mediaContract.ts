@@ -6,7 +6,9 @@ import { movieHeaders, webmHeaders } from '../support/movie';
 
 /**
  * What a MediaStore and its MediaVault must do together. `storeFor(uid)` is that person's store, and
- * `fileOf(content)` a file on their device. `admin` is an admin; `owner` and `friend` share the conversation `talk`.
+ * `fileOf(content)` a file on their device. `admin` is an admin. `owner` and `friend` share the
+ * conversations `talk` and `evidence`; `admin` has just read the second through `support.readEvidence`.
+ * `support_owner` is the support chat of `owner`.
  */
 export function mediaContract({ storeFor, fileOf, vault }) {
   const newKey = (folder, ending = 'jpg') => `${folder}/${randomUUID()}.${ending}`;
@@ -38,7 +40,9 @@ export function mediaContract({ storeFor, fileOf, vault }) {
   test.each([
     ['public/owner', []],
     ['identity/owner', ['friend', 'stranger']],
-    ['chat/owner/talk', ['stranger']],
+    ['chat/owner/talk', ['admin', 'stranger']],
+    ['chat/owner/evidence', ['stranger']],
+    ['chat/owner/support_owner', ['friend', 'stranger']],
   ])('a file in %s is closed to %j and to anyone signed out', async (folder, refused) => {
     const key = await upload(folder);
     for (const uid of ['owner', 'admin', 'friend', 'stranger']) {

@@ -200,7 +200,7 @@ const MENUS = {
     'Saved acts',
     'Payments and receipts',
     'Door shifts',
-    'Support inbox',
+    /^Support inbox/,
     'Calendar export',
     'Blocked people',
     'Support',

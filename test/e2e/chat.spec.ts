@@ -85,7 +85,7 @@ test(
     });
     await greta.getByRole('button', { name: /Ivo Marsh/ }).click();
     await expect(button(greta, 'Ring me on 212-555-0142')).toBeVisible();
-    await button(greta, 'Take').click();
+    await button(greta, 'Take chat').click();
     await expect(ivo.getByText('Greta is looking at your message.')).toBeVisible();
     await send(greta, 'Happy to help.');
     await expect(button(ivo, 'Happy to help.')).toBeVisible();

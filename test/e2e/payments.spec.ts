@@ -87,7 +87,7 @@ test('support retries a failed payout and a failed refund from its queue', async
   });
   await page.getByRole('button', { name: /Harbour set/ }).click();
   await page.getByRole('button', { name: 'Retry $315.00' }).click();
-  await expect(shown(page, 'No longer waiting')).toBeVisible();
+  await expect(shown(page, 'Payout sent')).toBeVisible();
   expect(await world.standIns.payouts.receivedBy(act.id)).toBe(31500);
 
   const { customer, booking } = await addGig(world, {

@@ -5,7 +5,7 @@ import { addPerson } from '../../dev/world/people';
 import { notify } from '../../server/src/core/notify';
 import { find } from '../../server/src/core/read';
 import { pushNotification } from '../../server/src/features/notifications/pushNotification';
-import { dropOldNotifications } from '../../server/src/features/notifications/upkeep';
+import { deleteOldNotifications } from '../../server/src/features/notifications/deleteOldNotifications';
 import { newWorld } from '../support/world';
 
 let world;
@@ -108,6 +108,6 @@ test('notifications are kept for 90 days', async () => {
   world.advance(2 * DAY);
   const recent = await tell('reader');
   world.advance(89 * DAY);
-  await dropOldNotifications(world);
+  await deleteOldNotifications(world);
   expect([await stored(old.id), await stored(recent.id)]).toEqual([null, recent]);
 });

@@ -6,7 +6,10 @@ import { describeContent } from './describeContent';
 
 export class LocalMediaVault implements MediaVault {
   /** A deleted file stays as null, so that its key isn't used again. */
-  readonly state: { files: Record<string, StoredFile | null> } = { files: {} };
+  readonly state: {
+    files: Record<string, StoredFile | null>;
+    uploadedAtMs: Record<string, number>;
+  } = { files: {}, uploadedAtMs: {} };
 
   constructor(readonly folder: string) {}
 
@@ -17,6 +20,7 @@ export class LocalMediaVault implements MediaVault {
     await mkdir(path.dirname(path.join(this.folder, key)), { recursive: true });
     await writeFile(path.join(this.folder, key), bytes);
     this.state.files[key] = await describeContent(bytes);
+    this.state.uploadedAtMs[key] = Date.now();
   }
 
   async describe(key: string): Promise<StoredFile | null> {
@@ -29,6 +33,18 @@ export class LocalMediaVault implements MediaVault {
 
   async keys(): Promise<string[]> {
     return Object.keys(this.state.files).filter((key) => this.state.files[key]);
+  }
+
+  async list(
+    prefix: string,
+    startAfter: string,
+    limit: number,
+  ): Promise<{ key: string; uploadedAtMs: number }[]> {
+    return (await this.keys())
+      .filter((key) => key.startsWith(prefix) && key > startAfter)
+      .sort()
+      .slice(0, limit)
+      .map((key) => ({ key, uploadedAtMs: this.state.uploadedAtMs[key] ?? Date.now() }));
   }
 
   async delete(key: string): Promise<void> {

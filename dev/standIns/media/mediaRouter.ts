@@ -3,13 +3,7 @@ import { raw, Router, type ErrorRequestHandler, type Request, type RequestHandle
 import { describeContent } from './describeContent';
 import type { LocalMediaVault } from './LocalMediaVault';
 import { issuePass, isValidPass } from './passes';
-
-/** What a media store must know about the people who ask it. */
-export interface People {
-  uidOf(token: string): Promise<string | null>;
-  isAdmin(uid: string): Promise<boolean>;
-  takesPart(uid: string, conversationId: string): Promise<boolean>;
-}
+import type { People } from './people';
 
 type Permission = (uid: string, file: MediaKeyParts) => Promise<boolean>;
 
@@ -24,10 +18,11 @@ const answerError: ErrorRequestHandler = (error: { status?: number }, _request, 
 
 export function mediaRouter(vault: LocalMediaVault, people: People): Router {
   const owns: Permission = async (uid, { ownerId }) => uid === ownerId;
-  const isInChat: Permission = async (uid, { audience, conversationId }) =>
-    audience === 'chat' && conversationId !== undefined && people.takesPart(uid, conversationId);
-  const maySee: Permission = async (uid, file) =>
-    (await owns(uid, file)) || (await isInChat(uid, file)) || people.isAdmin(uid);
+  const canView: Permission = async (uid, { audience, ownerId, conversationId }) => {
+    if (uid === ownerId || audience === 'public') return true;
+    if (audience === 'identity') return people.isAdmin(uid);
+    return conversationId !== undefined && people.canReadChat(uid, conversationId);
+  };
 
   const only =
     (isAllowed: Permission): RequestHandler =>
@@ -69,7 +64,7 @@ export function mediaRouter(vault: LocalMediaVault, people: People): Router {
       await vault.delete(keyOf(request));
       response.sendStatus(204);
     })
-    .post('/media-passes/*key', only(maySee), (request, response) => {
+    .post('/media-passes/*key', only(canView), (request, response) => {
       response.type('text').send(issuePass(keyOf(request)));
     })
     .use(answerError);

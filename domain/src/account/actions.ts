@@ -23,6 +23,7 @@ export const accountActions = {
     10,
   ),
   addRole: action()(z.object({ role }), 10),
+  removeRole: action()(z.object({ role }), 10),
   setAvatar: action()(z.object({ key: mediaKeySchema.nullable() }), 20),
   obligations: action<Obligation[]>()(z.object({}), 30),
   delete: action()(z.object({}), 10),
@@ -42,4 +43,7 @@ export const accountRefusal = refusalsOf('account', [
   'liveEvents',
   'unsentMoney',
   'upcomingTickets',
+  'roleHasBookings',
+  'roleHasEvents',
+  'roleHasPayouts',
 ]);

@@ -1,5 +1,11 @@
-import { refusalsOf, type Actions } from '../core';
+import { z } from 'zod';
+import { action, type Actions } from '../core';
 
-export const adminActions = {} satisfies Actions;
+export type CaseQueueName = 'support' | 'verification' | 'disputes' | 'reports' | 'money';
 
-export const adminRefusal = refusalsOf('admin', []);
+/** The number of open cases in each queue. */
+export type QueueCounts = Record<CaseQueueName, number>;
+
+export const adminActions = {
+  countQueues: action<QueueCounts>()(z.object({})),
+} satisfies Actions;

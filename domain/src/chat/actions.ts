@@ -7,7 +7,7 @@ import {
   requestKeySchema,
   type Actions,
 } from '../core';
-import { MAX_MESSAGE_LENGTH, type Participant } from './records';
+import { MAX_MESSAGE_LENGTH, type ChatPartner } from './records';
 
 export const draftMessageSchema = z.object({
   key: requestKeySchema,
@@ -25,10 +25,10 @@ export const chatActions = {
   open: action<{ conversationId: string }>()(
     z.object({ actId: idSchema.optional(), bookingId: idSchema.optional() }),
   ),
-  send: action()(draftMessageSchema.extend({ conversationId: idSchema })),
+  send: action()(draftMessageSchema.extend({ conversationId: idSchema }), 60),
   markRead: action()(z.object({ conversationId: idSchema })),
   setBlocked: action()(z.object({ userId: idSchema, isBlocked: z.boolean() })),
-  blockedPeople: action<(Participant & { id: string })[]>()(z.object({})),
+  blockedPeople: action<ChatPartner[]>()(z.object({})),
 } satisfies Actions;
 
 export const chatRefusal = refusalsOf('chat', [
@@ -38,7 +38,6 @@ export const chatRefusal = refusalsOf('chat', [
   'notDelivered',
   'yourself',
   'tooManyBlocked',
-  'flood',
 ]);
 
 export function checkDraft({ body, imageKey }: Omit<DraftMessage, 'key'>): void {

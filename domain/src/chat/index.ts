@@ -1,3 +1,4 @@
 export * from './actions';
 export * from './maskContacts';
+export * from './maskNames';
 export * from './records';

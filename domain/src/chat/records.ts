@@ -1,17 +1,24 @@
 export const MAX_MESSAGE_LENGTH = 2000;
-export const MESSAGES_PER_MINUTE = 30;
 export const MAX_BLOCKED = 500;
 
 export interface Participant {
-  /** Null for a deleted account. */
-  name: string | null;
+  name: string;
   pictureKey: string | null;
+  /** Whether they had a listed act profile when the conversation was last written. */
+  isAct: boolean;
 }
+
+export interface ChatPartner extends Participant {
+  id: string;
+}
+
+export const UNANSWERED_SUPPORT_STATES = ['waiting', 'taken'] as const;
 
 /** Between two people, or between one person and support. */
 export interface Conversation {
   id: string;
   kind: 'direct' | 'support';
+  /** A deleted account is removed from here and from `people`. */
   participantIds: string[];
   people: Record<string, Participant>;
   /** Whose inbox lists it: nobody's before the first message, and not a blocker's. */
@@ -51,26 +58,24 @@ export interface Message {
   sentAt: Date;
 }
 
-/** How much of a limit a person has used, counted across all server instances. */
-export interface Allowance {
-  id: string;
-  used: number;
-  renewsAt: Date;
-}
-
 export function supportConversationId(uid: string): string {
   return `support_${uid}`;
 }
 
-export function otherParticipant(
-  { participantIds }: Conversation,
-  uid: string,
-): string | undefined {
-  return participantIds.find((id) => id !== uid);
+/** The participant other than `uid`. Null in a support chat, and once that account is deleted. */
+export function getChatPartner({ people }: Conversation, uid: string): ChatPartner | null {
+  const [id, participant] = Object.entries(people).find(([each]) => each !== uid) ?? [];
+  return id && participant ? { ...participant, id } : null;
+}
+
+/** The only participant of a support chat. Agents are not participants. */
+export function getSupportRequester({ id: conversationId, people }: Conversation): ChatPartner {
+  const [id, participant] = Object.entries(people)[0] ?? [];
+  if (!id || !participant) throw new Error(`Conversation ${conversationId} has no participant`);
+  return { ...participant, id };
 }
 
 export interface ChatCollections {
   conversations: Conversation;
   'conversations/*/messages': Message;
-  sendingAllowances: Allowance;
 }

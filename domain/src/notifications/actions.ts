@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { action, refusalsOf, type Actions } from '../core';
+import { action, type Actions } from '../core';
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -21,5 +21,3 @@ export const notificationsActions = {
   forgetDevice: action()(z.object({ registrationId: z.uuid() }), 30),
   markAllRead: action()(z.object({}), 30),
 } satisfies Actions;
-
-export const notificationsRefusal = refusalsOf('notifications', []);

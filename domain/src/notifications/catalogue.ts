@@ -1,4 +1,3 @@
-import { adminNotices } from '../admin/notices';
 import { bookingsNotices } from '../bookings/notices';
 import { chatNotices } from '../chat/notices';
 import { doorNotices } from '../door/notices';
@@ -11,7 +10,6 @@ import { ticketsNotices } from '../tickets/notices';
 import { verificationNotices } from '../verification/notices';
 
 export const notices = {
-  ...adminNotices,
   ...bookingsNotices,
   ...chatNotices,
   ...doorNotices,

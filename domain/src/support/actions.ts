@@ -13,11 +13,15 @@ export interface Evidence {
   messages: Message[];
 }
 
+export const MAX_LOOK_UP_LENGTH = 320;
+
+export type AccountSummary = Pick<
+  User,
+  'id' | 'displayName' | 'email' | 'avatarKey' | 'roles' | 'verification' | 'createdAt'
+>;
+
 export interface Findings {
-  user: Pick<
-    User,
-    'id' | 'displayName' | 'email' | 'avatarKey' | 'roles' | 'verification' | 'createdAt'
-  > | null;
+  user: AccountSummary | null;
   bookings: Booking[];
   orders: Order[];
 }
@@ -27,6 +31,7 @@ const conversation = z.object({ conversationId: idSchema });
 export const supportActions = {
   ask: action()(
     draftMessageSchema.extend({ bookingId: idSchema.optional(), orderId: idSchema.optional() }),
+    60,
   ),
   take: action()(conversation),
   reply: action()(draftMessageSchema.extend(conversation.shape)),
@@ -44,14 +49,14 @@ export const supportActions = {
   readEvidence: action<Evidence>()(
     z.object({ reportId: idSchema.optional(), bookingId: idSchema.optional() }),
   ),
-  lookUp: action<Findings>()(z.object({ text: z.string().trim().min(1).max(320) })),
+  lookUp: action<Findings>()(z.object({ text: z.string().trim().min(1).max(MAX_LOOK_UP_LENGTH) })),
 } satisfies Actions;
 
 export const supportRefusal = refusalsOf('support', [
   'ownCase',
   'takenBy',
+  'alreadyHandled',
   'alreadyKept',
   'alreadyRemoved',
-  'tooManyReports',
   'ownContent',
 ]);

@@ -1,6 +1,5 @@
 export const REPORT_TARGETS = ['message', 'profile', 'review', 'event'] as const;
 export const REPORT_REASONS = ['scam', 'abuse', 'offPlatform', 'misleading', 'other'] as const;
-export const REPORTS_PER_HOUR = 10;
 export const MAX_REPORT_NOTE = 1000;
 
 export type ReportTarget = (typeof REPORT_TARGETS)[number];

@@ -6,7 +6,7 @@ import { Card, EmptyState, Field, Text, useTimeWords } from '../../components';
 import { useFormat } from '../../locales/format';
 import { useNow } from '../../provider/now';
 import { useAuditLog } from '../../services/admin/auditLog';
-import type { ConsoleSection, SectionProps } from './ConsoleSection';
+import type { SectionProps } from './ConsoleSection';
 import { ListAndDetail } from './ListAndDetail';
 
 function deedText({ feature, deed }: AuditEntry): string {
@@ -42,7 +42,7 @@ function AuditDetail({ entry }: { entry: AuditEntry }): ReactNode {
   );
 }
 
-function AuditLog(selection: SectionProps): ReactNode {
+export function AuditSection(selection: SectionProps): ReactNode {
   const { t } = useTranslation('admin');
   const { ago } = useTimeWords();
   const now = useNow();
@@ -60,10 +60,3 @@ function AuditLog(selection: SectionProps): ReactNode {
     />
   );
 }
-
-export const auditSection: ConsoleSection = {
-  name: 'audit',
-  icon: 'history',
-  title: () => i18next.t('admin:log.title'),
-  Body: AuditLog,
-};

@@ -4,41 +4,52 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice, Text } from '../../components';
 import { useIsOnline } from '../../provider/online';
-import { consoleSections as bookings } from '../bookings/consoleSections';
 import { useAppNavigation, type ScreenProps } from '../navigation';
-import { consoleSections as payments } from '../payments/consoleSections';
-import { consoleSections as support } from '../support/consoleSections';
-import { consoleSections as verification } from '../verification/consoleSections';
-import { auditSection } from './AuditSection';
+import { LookUpSection } from '../support/lookUp/LookUpSection';
+import { AuditSection } from './AuditSection';
+import type { ConsoleSection } from './ConsoleSection';
+import { Overview } from './Overview';
+import { QUEUE_SECTIONS } from './queueSections';
 import { Sidebar } from './Sidebar';
 import { useIsDesk } from './useIsDesk';
 
-const SECTIONS = [...verification, ...bookings, ...payments, ...support, auditSection].sort(
-  (a, b) => Number(b.name === 'overview') - Number(a.name === 'overview'),
-);
+const OVERVIEW: ConsoleSection = {
+  name: 'overview',
+  icon: 'view-dashboard-outline',
+  Body: Overview,
+};
+
+const SECTIONS: ConsoleSection[] = [
+  OVERVIEW,
+  ...QUEUE_SECTIONS,
+  { name: 'lookUp', icon: 'magnify', Body: LookUpSection },
+  { name: 'audit', icon: 'history', Body: AuditSection },
+];
 
 export default function Console({ route: { params } }: ScreenProps<'Admin'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['admin', 'common']);
   const navigation = useAppNavigation();
   const isDesk = useIsDesk();
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
-  const open = SECTIONS.find(({ name }) => name === params?.section) ?? SECTIONS[0] ?? auditSection;
+  const section = SECTIONS.find(({ name }) => name === params?.section) ?? OVERVIEW;
   return (
     <View
       className={`flex-1 bg-canvas ${isDesk ? 'flex-row' : ''}`}
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
-      <Sidebar sections={SECTIONS} open={open} />
+      <Sidebar sections={SECTIONS} selected={section} />
       <View className={`flex-1 ${isDesk ? 'px-2 pt-2' : ''}`}>
         <View className="gap-3 p-4">
-          <Text variant="title">{open.title()}</Text>
-          {!isOnline && <Notice icon="cloud-off-outline" tone="ink" title={t('errors.offline')} />}
+          <Text variant="title">{t(`sections.${section.name}`)}</Text>
+          {!isOnline && (
+            <Notice icon="cloud-off-outline" tone="ink" title={t('common:errors.offline')} />
+          )}
         </View>
-        <open.Body
-          key={open.name}
+        <section.Body
+          key={section.name}
           selectedId={params?.id}
-          onSelect={(id) => navigation.setParams({ section: open.name, id })}
+          onSelect={(id) => navigation.setParams({ section: section.name, id })}
         />
       </View>
     </View>

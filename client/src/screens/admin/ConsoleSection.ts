@@ -1,3 +1,4 @@
+import type { CaseQueueName } from '@footlight/domain';
 import type { ComponentType } from 'react';
 import type { IconName } from '../../components';
 
@@ -7,13 +8,15 @@ export interface SectionProps {
   onSelect(id: string | undefined): void;
 }
 
-/** One entry of the console's sidebar. */
+/** One entry of the console's sidebar. Its title is `sections.<name>` in the admin locale file. */
 export interface ConsoleSection {
-  name: string;
+  name: CaseQueueName | 'overview' | 'lookUp' | 'audit';
   icon: IconName;
-  /** Called on each render, so that it follows the language: `() => i18next.t('admin:log.title')`. */
-  title(): string;
-  /** A hook for the number of cases waiting. */
-  useWaiting?(): number;
   Body: ComponentType<SectionProps>;
+  title?(): string;
+  useWaiting?(): number;
+}
+
+export interface QueueSection extends ConsoleSection {
+  name: CaseQueueName;
 }

@@ -1,43 +1,41 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Avatar, Button, CountBadge, Icon, IconButton, Tappable, Text } from '../../components';
 import { useAccount } from '../../provider/account';
+import { useQueueCounts } from '../../services/admin/queues';
 import { useAppNavigation } from '../navigation';
 import type { ConsoleSection } from './ConsoleSection';
 import { useIsDesk } from './useIsDesk';
 
-function Waiting({ useWaiting }: { useWaiting(): number }): ReactNode {
-  return <CountBadge count={useWaiting()} />;
+interface Props {
+  sections: ConsoleSection[];
+  selected: ConsoleSection;
 }
 
-export function Sidebar({
-  sections,
-  open,
-}: {
-  sections: ConsoleSection[];
-  open: ConsoleSection;
-}): ReactNode {
+export function Sidebar({ sections, selected }: Props): ReactNode {
   const { t } = useTranslation('admin');
   const navigation = useAppNavigation();
   const { displayName, avatarKey } = useAccount();
   const isDesk = useIsDesk();
-  const leave = (): void => navigation.popTo('Tabs', { screen: 'Profile' });
+  const counts: Partial<Record<string, number>> = useQueueCounts(useIsFocused()).data ?? {};
+  const leaveConsole = (): void => navigation.popTo('Tabs', { screen: 'Profile' });
   const entries = (
     <View role="tablist" className={isDesk ? 'gap-1' : 'flex-row gap-1'}>
-      {sections.map(({ name, icon, title, useWaiting }) => (
+      {sections.map(({ name, icon }) => (
         <Tappable
           key={name}
           role="tab"
-          aria-selected={name === open.name}
+          aria-selected={name === selected.name}
           onPress={() => navigation.setParams({ section: name, id: undefined })}
-          className={`min-h-11 flex-row items-center gap-3 rounded-control px-3 ${name === open.name ? 'bg-tint' : 'bg-transparent'}`}
+          className={`min-h-11 flex-row items-center gap-3 rounded-control px-3 ${name === selected.name ? 'bg-tint' : 'bg-transparent'}`}
         >
-          <Icon name={icon} tone={name === open.name ? 'accent-ink' : 'muted'} />
+          <Icon name={icon} tone={name === selected.name ? 'accent-ink' : 'muted'} />
           <Text variant="strong" className="shrink grow">
-            {title()}
+            {t(`sections.${name}`)}
           </Text>
-          {useWaiting && <Waiting useWaiting={useWaiting} />}
+          <CountBadge count={counts[name] ?? 0} />
         </Tappable>
       ))}
     </View>
@@ -46,7 +44,7 @@ export function Sidebar({
   if (!isDesk)
     return (
       <View className="flex-row gap-1 bg-surface p-2">
-        <IconButton icon="arrow-left" label={t('leave')} onPress={leave} />
+        <IconButton icon="arrow-left" label={t('leave')} onPress={leaveConsole} />
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
           {entries}
         </ScrollView>
@@ -67,7 +65,7 @@ export function Sidebar({
           {displayName}
         </Text>
       </View>
-      <Button look="quiet" label={t('leave')} onPress={leave} />
+      <Button look="quiet" label={t('leave')} onPress={leaveConsole} />
     </View>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, EmptyState, ListGroup, ListRow, Loaded, Screen } from '../../components';
-import { useAction, useAnswer } from '../../services/core/actions';
+import { Avatar, EmptyState, ListGroup, ListRow, Loaded, Screen } from '../../components';
+import { useAnswer } from '../../services/core/actions';
+import { UnblockButton } from './BlockButtons';
 
 export function BlockedPeopleScreen(): ReactNode {
   const { t } = useTranslation('chat');
   const blocked = useAnswer('chat', 'blockedPeople', {});
-  const blocking = useAction('chat', 'setBlocked');
+
   return (
     <Screen title={t('blocked.title')}>
       <Loaded
@@ -24,16 +25,9 @@ export function BlockedPeopleScreen(): ReactNode {
             {people.map(({ id, name, pictureKey }) => (
               <ListRow
                 key={id}
-                title={name ?? t('formerUser')}
-                leading={<Avatar name={name ?? ''} mediaKey={pictureKey} />}
-                trailing={
-                  <Button
-                    look="link"
-                    label={t('block.undo')}
-                    isBusy={blocking.isPending && blocking.variables.userId === id}
-                    onPress={() => blocking.mutate({ userId: id, isBlocked: false })}
-                  />
-                }
+                title={name}
+                leading={<Avatar name={name} mediaKey={pictureKey} />}
+                trailing={<UnblockButton look="link" userId={id} />}
               />
             ))}
           </ListGroup>

@@ -9,11 +9,12 @@ interface Props {
   isMine: boolean;
   /** The time, or the state of a message on its way. */
   caption: string;
-  hasFailed?: boolean;
+  /** Shows `caption` as an error. */
+  hasAlert?: boolean;
   onPress?(): void;
 }
 
-export function Bubble({ message, isMine, caption, hasFailed, onPress }: Props): ReactNode {
+export function Bubble({ message, isMine, caption, hasAlert, onPress }: Props): ReactNode {
   const { t } = useTranslation('chat');
   const tone = isMine ? 'surface' : 'ink';
   const box = `max-w-[82%] gap-2 rounded-card px-3.5 py-2.5 ${isMine ? 'rounded-br bg-trust' : 'rounded-bl bg-surface'}`;
@@ -45,9 +46,9 @@ export function Bubble({ message, isMine, caption, hasFailed, onPress }: Props):
         <View className={box}>{content}</View>
       )}
       <View className="flex-row items-center gap-1 px-1">
-        {hasFailed && <Icon name="alert-circle" size={14} tone="accent-ink" />}
+        {hasAlert && <Icon name="alert-circle" size={14} tone="accent-ink" />}
         {message.wasMasked && <Icon name="shield-lock" size={14} tone="trust" />}
-        <Text variant="caption" tone={hasFailed ? 'accent-ink' : 'muted'} className="shrink">
+        <Text variant="caption" tone={hasAlert ? 'accent-ink' : 'muted'} className="shrink">
           {message.wasMasked ? `${t('masked')} · ${caption}` : caption}
         </Text>
       </View>

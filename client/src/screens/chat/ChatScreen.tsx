@@ -1,58 +1,58 @@
-import { otherParticipant, type Conversation, type Message } from '@footlight/domain';
+import { getChatPartner, type Conversation, type Message } from '@footlight/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  askToConfirm,
-  Button,
-  EmptyState,
-  IconButton,
-  Loaded,
-  Notice,
-  Screen,
-} from '../../components';
+import { EmptyState, IconButton, Notice, Screen } from '../../components';
+import { LoadedScreen } from '../../components/layout/LoadedScreen';
 import { useAccount } from '../../provider/account';
 import { useConversation, useMessages, useReadMark } from '../../services/chat/conversations';
 import { useOutbox } from '../../services/chat/outbox';
-import { useAction, useCall } from '../../services/core/actions';
+import { useCall } from '../../services/core/actions';
 import { useAppNavigation, type ScreenProps } from '../navigation';
+import { BlockButton, UnblockButton } from './BlockButtons';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
-import { MessageSheet } from './MessageSheet';
-import { PinnedBooking } from './PinnedBooking';
+import { PinnedAct, PinnedBooking } from './PinnedRows';
 
 function OpenChat({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation('chat');
-  const me = useAccount();
-  const navigation = useAppNavigation();
+  const account = useAccount();
+  const { navigate } = useAppNavigation();
   const call = useCall();
-  const conversationId = conversation.id;
+  const { id: conversationId, bookingId } = conversation;
   const messages = useMessages(conversationId);
   const outbox = useOutbox(conversationId, (message) =>
     call('chat', 'send', { ...message, conversationId }),
   );
-  const blocking = useAction('chat', 'setBlocked');
-  const [chosen, setChosen] = useState<Message | null>(null);
   useReadMark(conversation, useIsFocused());
 
-  const userId = otherParticipant(conversation, me.id) ?? '';
-  const name = conversation.people[userId]?.name ?? t('formerUser');
-  const isBlocked = me.blockedUserIds.includes(userId);
-  const theirLast = messages.data?.find(({ authorId }) => authorId === userId);
-  const report = ({ id }: Message): void =>
-    navigation.navigate('Report', { targetType: 'message', targetId: id, conversationId });
-  const block = async (): Promise<void> => {
-    if (
-      await askToConfirm({
-        title: t('block.title', { name }),
-        body: t('block.body'),
-        confirmLabel: t('block.action'),
-      })
-    ) {
-      blocking.mutate({ userId, isBlocked: true });
-    }
-  };
+  const partner = getChatPartner(conversation, account.id);
+  const name = partner?.name ?? t('formerUser');
+  const isMine = ({ authorId }: Message): boolean => authorId === account.id;
+  const lastReceived = messages.data?.find((message) => !isMine(message) && !message.wasRemoved);
+  const wasRecentlyMasked = messages.data?.slice(0, 3).some(({ wasMasked }) => wasMasked);
+  const reportMessage = ({ id }: Message): void =>
+    navigate('Report', { targetType: 'message', targetId: id, conversationId });
+  const reportButton = lastReceived && (
+    <IconButton
+      icon="flag-outline"
+      label={t('report')}
+      onPress={() => reportMessage(lastReceived)}
+    />
+  );
+
+  if (partner && account.blockedUserIds.includes(partner.id))
+    return (
+      <Screen
+        title={name}
+        actions={reportButton}
+        footer={<UnblockButton look="quiet" userId={partner.id} />}
+      >
+        {bookingId && <PinnedBooking bookingId={bookingId} />}
+        <EmptyState icon="cancel" title={t('block.done', { name })} body={t('block.body')} />
+      </Screen>
+    );
 
   return (
     <Screen
@@ -60,74 +60,53 @@ function OpenChat({ conversation }: { conversation: Conversation }): ReactNode {
       scrolls={false}
       actions={
         <>
-          {theirLast && (
-            <IconButton icon="flag-outline" label={t('report')} onPress={() => report(theirLast)} />
-          )}
-          {!isBlocked && (
-            <IconButton icon="cancel" label={t('block.person', { name })} onPress={block} />
-          )}
+          {reportButton}
+          {partner && <BlockButton userId={partner.id} name={name} />}
         </>
       }
       footer={
-        isBlocked ? (
-          <Button
-            look="quiet"
-            needsNetwork
-            label={t('block.undo')}
-            isBusy={blocking.isPending}
-            onPress={() => blocking.mutate({ userId, isBlocked: false })}
-          />
-        ) : (
+        partner ? (
           <Composer conversationId={conversationId} outbox={outbox} />
+        ) : (
+          <Notice icon="account-off-outline" tone="muted" text={t('partnerDeleted')} />
         )
       }
     >
       <View className="gap-2 px-4 pb-1">
-        {conversation.bookingId && <PinnedBooking bookingId={conversation.bookingId} />}
-        {!isBlocked && messages.data?.slice(0, 3).some(({ wasMasked }) => wasMasked) && (
-          <Notice icon="shield-lock" text={t('whyMasked')} />
+        {bookingId ? (
+          <PinnedBooking bookingId={bookingId} />
+        ) : (
+          partner?.isAct && <PinnedAct act={partner} />
         )}
+        {wasRecentlyMasked && <Notice icon="shield-lock" text={t('whyMasked')} />}
       </View>
-      {isBlocked ? (
-        <EmptyState icon="cancel" title={t('block.done', { name })} body={t('block.body')} />
-      ) : (
-        <MessageList
-          messages={messages}
-          outbox={outbox}
-          isMine={({ authorId }) => authorId === me.id}
-          pressOf={(message) => (message.wasRemoved ? undefined : () => setChosen(message))}
-          empty={
-            <EmptyState
-              icon="shield-lock"
-              tone="trust"
-              title={t('sayHello', { name })}
-              body={t('whyMasked')}
-            />
-          }
-        />
-      )}
-      {chosen && (
-        <MessageSheet
-          message={chosen}
-          onClose={() => setChosen(null)}
-          extra={
-            chosen.authorId === userId
-              ? { label: t('report'), icon: 'flag-outline', onPress: () => report(chosen) }
-              : undefined
-          }
-        />
-      )}
+      <MessageList
+        messages={messages}
+        outbox={outbox}
+        isMine={isMine}
+        getAction={(message) =>
+          isMine(message)
+            ? null
+            : { label: t('report'), icon: 'flag-outline', onPress: () => reportMessage(message) }
+        }
+        empty={
+          <EmptyState
+            icon="shield-lock"
+            tone="trust"
+            title={t('sayHello', { name })}
+            body={t('whyMasked')}
+          />
+        }
+      />
     </Screen>
   );
 }
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
-  const conversation = useConversation(route.params.conversationId);
-  if (conversation.data)
-    return <OpenChat key={conversation.data.id} conversation={conversation.data} />;
+  const { t } = useTranslation('chat');
   return (
-    <Screen>
-      <Loaded source={conversation}>{() => null}</Loaded>
-    </Screen>
+    <LoadedScreen title={t('title')} source={useConversation(route.params.conversationId)}>
+      {(conversation) => <OpenChat key={conversation.id} conversation={conversation} />}
+    </LoadedScreen>
   );
 }

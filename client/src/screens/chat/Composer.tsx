@@ -19,7 +19,7 @@ export function Composer({
   const photo = usePhotoUpload({ audience: 'chat', conversationId });
   const { body, imageKey } = outbox.draft;
   const isReady = isOnline && photo.progress === null;
-  const attach = async (): Promise<void> => {
+  const attachPhoto = async (): Promise<void> => {
     const key = await photo.pick();
     if (key) outbox.edit({ imageKey: key });
   };
@@ -43,7 +43,7 @@ export function Composer({
           icon="image-outline"
           label={t('addPhoto')}
           disabled={!isReady}
-          onPress={attach}
+          onPress={attachPhoto}
         />
         <TextInput
           multiline
@@ -52,7 +52,8 @@ export function Composer({
           placeholderTextColor={colors.muted}
           value={body}
           onChangeText={(text) => outbox.edit({ body: text })}
-          className={`min-w-0 flex-1 rounded-3xl border border-edge bg-canvas px-4 py-2.5 font-regular text-[16px] leading-[22px] text-ink ${/\n|.{24}/.test(body) ? 'h-24' : 'h-11'}`}
+          // A native multiline input grows with its text. A textarea needs `field-sizing` for that.
+          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-3xl border border-edge bg-canvas px-4 py-2.5 font-regular text-[16px] leading-[22px] text-ink web:[field-sizing:content]"
         />
         <IconButton
           look="main"

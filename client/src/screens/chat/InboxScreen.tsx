@@ -1,4 +1,4 @@
-import { otherParticipant, type Conversation } from '@footlight/domain';
+import { getChatPartner, type Conversation } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,8 +34,8 @@ function ConversationRow({
   const navigation = useAppNavigation();
   const words = useTimeWords();
   const isSupport = conversation.kind === 'support';
-  const other = conversation.people[otherParticipant(conversation, me) ?? ''];
-  const name = isSupport ? t('support') : (other?.name ?? t('formerUser'));
+  const partner = getChatPartner(conversation, me);
+  const name = isSupport ? t('support') : (partner?.name ?? t('formerUser'));
   const unread = conversation.unread[me] ?? 0;
   const text = conversation.lastBody || t('photo');
   return (
@@ -52,7 +52,7 @@ function ConversationRow({
             <Icon name="face-agent" size={26} tone="white" />
           </View>
         ) : (
-          <Avatar name={name} mediaKey={other?.pictureKey} size={48} />
+          <Avatar name={name} mediaKey={partner?.pictureKey} size={48} />
         )}
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-baseline gap-2">

@@ -4,18 +4,31 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Picture, Sheet, toast, type IconName } from '../../components';
 
-interface Props {
-  message: Message;
-  onClose(): void;
-  extra?: { label: string; icon: IconName; onPress(): void };
+export interface MessageAction {
+  label: string;
+  icon: IconName;
+  onPress(): void;
 }
 
-export function MessageSheet({ message, onClose, extra }: Props): ReactNode {
+interface Props {
+  message: Message;
+  action?: MessageAction | null;
+  onClose(): void;
+}
+
+export function MessageSheet({ message, action, onClose }: Props): ReactNode {
   const { t } = useTranslation('chat');
-  const closeAnd = (next: () => unknown) => () => {
+
+  const copyText = async (): Promise<void> => {
     onClose();
-    next();
+    await setStringAsync(message.body);
+    toast.done(t('copied'));
   };
+  const runAction = (): void => {
+    onClose();
+    action?.onPress();
+  };
+
   return (
     <Sheet isOpen title={t(message.imageKey ? 'photo' : 'message')} onClose={onClose}>
       {message.imageKey && (
@@ -27,14 +40,11 @@ export function MessageSheet({ message, onClose, extra }: Props): ReactNode {
         />
       )}
       {message.body ? (
-        <Button
-          look="quiet"
-          icon="content-copy"
-          label={t('copy')}
-          onPress={closeAnd(() => setStringAsync(message.body).then(() => toast.done(t('copied'))))}
-        />
+        <Button look="quiet" icon="content-copy" label={t('copy')} onPress={copyText} />
       ) : null}
-      {extra && <Button look="quiet" {...extra} onPress={closeAnd(extra.onPress)} />}
+      {action && (
+        <Button look="quiet" icon={action.icon} label={action.label} onPress={runAction} />
+      )}
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { supportConversationId, type Message } from '@footlight/domain';
+import { supportConversationId } from '@footlight/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,6 @@ import { useOutbox } from '../../services/chat/outbox';
 import { useCall } from '../../services/core/actions';
 import { Composer } from '../chat/Composer';
 import { MessageList } from '../chat/MessageList';
-import { MessageSheet } from '../chat/MessageSheet';
 import type { ScreenProps } from '../navigation';
 import { CommonQuestions } from './CommonQuestions';
 
@@ -27,7 +26,6 @@ export function SupportScreen({ route }: ScreenProps<'Support'>): ReactNode {
     call('support', 'ask', { ...message, ...link }).then(() => setIsLinkSent(true)),
   );
   const [areQuestionsOpen, setAreQuestionsOpen] = useState(false);
-  const [chosen, setChosen] = useState<Message | null>(null);
   useReadMark(conversation, useIsFocused());
 
   return (
@@ -68,14 +66,13 @@ export function SupportScreen({ route }: ScreenProps<'Support'>): ReactNode {
         messages={messages}
         outbox={outbox}
         isMine={({ authorId }) => authorId === me}
-        pressOf={(message) => () => setChosen(message)}
+
         empty={
           <ScrollView contentContainerClassName="p-4">
             <CommonQuestions title={t('questions.title')} />
           </ScrollView>
         }
       />
-      {chosen && <MessageSheet message={chosen} onClose={() => setChosen(null)} />}
       <Sheet
         title={t('questions.title')}
         isOpen={areQuestionsOpen}

@@ -1,5 +1,6 @@
 import type { Payout, Refund } from '@footlight/domain';
 import { orderBy, query, where } from 'firebase/firestore';
+import { QUEUE_PAGE_SIZE } from '../admin/queues';
 import { useCollections } from '../core/collections';
 import { combineLive } from '../core/combineLive';
 import { UNSAVED } from '../core/live';
@@ -7,7 +8,8 @@ import { useLivePages, type LivePages } from '../core/livePages';
 
 export type FailedMoney = (Refund & { kind: 'refund' }) | (Payout & { kind: 'payout' });
 
-const PAGE = 50;
+// Refunds and payouts share one page.
+const PAGE_SIZE = QUEUE_PAGE_SIZE / 2;
 
 /** Support's queue, longest waiting first. */
 export function useFailedMoney(): Omit<LivePages<FailedMoney>, 'updatedAt'> {
@@ -16,13 +18,13 @@ export function useFailedMoney(): Omit<LivePages<FailedMoney>, 'updatedAt'> {
   const refunds = useLivePages(
     ['failed', 'refunds'],
     query(collection('refunds'), ...failed),
-    PAGE,
+    PAGE_SIZE,
     UNSAVED,
   );
   const payouts = useLivePages(
     ['failed', 'payouts'],
     query(collection('payouts'), ...failed),
-    PAGE,
+    PAGE_SIZE,
     UNSAVED,
   );
   return {

@@ -1,14 +1,12 @@
 import type { VerificationSubmission } from '@footlight/domain';
 import { doc, limit, orderBy, query, where } from 'firebase/firestore';
 import { useAccount } from '../../provider/account';
+import { QUEUE_PAGE_SIZE } from '../admin/queues';
 import { useCollections } from '../core/collections';
-import { useLiveDoc, useLiveList, type Live } from '../core/live';
+import { UNSAVED, useLiveDoc, useLiveList, type Live } from '../core/live';
 import { useLivePages, type LivePages } from '../core/livePages';
 
 export type CaseFilter = Exclude<VerificationSubmission['status'], 'withdrawn'>;
-
-// Legal names and birth dates are never saved on a device.
-const PRIVATE = { keepOffline: false };
 
 /** The try behind the account's present status, as a list of at most one. */
 export function useOwnSubmission(): Live<VerificationSubmission[]> {
@@ -20,7 +18,7 @@ export function useOwnSubmission(): Live<VerificationSubmission[]> {
     orderBy('createdAt', 'desc'),
     limit(1),
   );
-  return useLiveList(['ownSubmission', verification], latest, PRIVATE);
+  return useLiveList(['ownSubmission', verification], latest, UNSAVED);
 }
 
 /** Waiting cases oldest first, decided ones newest first. */
@@ -29,14 +27,14 @@ export function useCases(status: CaseFilter): LivePages<VerificationSubmission> 
   return useLivePages(
     ['identityCases', status],
     query(useCollections()('verificationSubmissions'), where('status', '==', status), order),
-    100,
-    PRIVATE,
+    QUEUE_PAGE_SIZE,
+    UNSAVED,
   );
 }
 
 export function useCase(id: string): Live<VerificationSubmission | null> {
   return useLiveDoc(
     doc(useCollections()('verificationSubmissions'), encodeURIComponent(id)),
-    PRIVATE,
+    UNSAVED,
   );
 }

@@ -3,6 +3,7 @@ import { addRole } from './addRole';
 import { deleteAccount, finishAccountClosures } from './deleteAccount';
 import { obligationsOf } from './departures';
 import { issueEmailCode } from './issueEmailCode';
+import { removeRole } from './removeRole';
 import { setAvatar } from './setAvatar';
 import { dropOldSignInCodes } from './signInCodes';
 import { signUp } from './signUp';
@@ -14,6 +15,7 @@ export const account: Feature<'account'> = {
     verifyEmailCode,
     signUp,
     addRole,
+    removeRole,
     setAvatar,
     obligations: (call) => obligationsOf(call, call.uid),
     delete: deleteAccount,

@@ -1,18 +1,14 @@
 import { audit } from '../../core/audit';
 import type { Context } from '../../core/context';
 import { find } from '../../core/read';
+import { unlessMissing } from '../account/identities';
 
 /** For the operator's script. No callable reaches it. */
 export async function grantAdmin(
   context: Context,
   email: string,
 ): Promise<'granted' | 'alreadyAdmin' | 'noAccount'> {
-  const signIn = await context.auth
-    .getUserByEmail(email.trim().toLowerCase())
-    .catch((error: { code?: string }) => {
-      if (error.code === 'auth/user-not-found') return null;
-      throw error;
-    });
+  const signIn = await context.auth.getUserByEmail(email.trim().toLowerCase()).catch(unlessMissing);
   if (!signIn?.emailVerified) return 'noAccount';
   const users = context.collection('users');
   return context.db.runTransaction(async (transaction) => {

@@ -1,3 +1,4 @@
 import type { Feature } from '../../core/feature';
+import { countQueues } from './countQueues';
 
-export const admin: Feature<'admin'> = { handlers: {} };
+export const admin: Feature<'admin'> = { handlers: { countQueues } };

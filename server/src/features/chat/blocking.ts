@@ -1,8 +1,9 @@
 import { chatRefusal, commonRefusal, MAX_BLOCKED } from '@footlight/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import type { Handler } from '../../core/feature';
 import { requireRole } from '../../core/guards';
 import { find } from '../../core/read';
-import { pairConversationId, participantOf } from './conversations';
+import { findParticipant, pairConversationId } from './conversations';
 
 export const setBlocked: Handler<'chat', 'setBlocked'> = (call, { userId, isBlocked }) =>
   call.db.runTransaction(async (transaction) => {
@@ -11,7 +12,8 @@ export const setBlocked: Handler<'chat', 'setBlocked'> = (call, { userId, isBloc
     const conversation = await find(ref, transaction);
     const others = blockedUserIds.filter((id) => id !== userId);
     // The list of blocked people shows names, so a stranger's id must not get onto it.
-    if (isBlocked && !conversation) throw commonRefusal('notFound');
+    if (isBlocked && !conversation?.participantIds.includes(userId))
+      throw commonRefusal('notFound');
     if (isBlocked && others.length >= MAX_BLOCKED)
       throw chatRefusal('tooManyBlocked', { max: MAX_BLOCKED });
 
@@ -19,22 +21,20 @@ export const setBlocked: Handler<'chat', 'setBlocked'> = (call, { userId, isBloc
       blockedUserIds: isBlocked ? [...others, userId] : others,
     });
     if (!conversation?.lastAuthorId) return;
-    const including = (ids: string[], isIncluded: boolean): string[] => [
-      ...ids.filter((id) => id !== call.uid),
-      ...(isIncluded ? [call.uid] : []),
-    ];
+    const isUnread = !isBlocked && Boolean(conversation.unread[call.uid]);
     transaction.update(ref, {
-      listedFor: including(conversation.listedFor, !isBlocked),
-      unreadBy: including(
-        conversation.unreadBy,
-        !isBlocked && Boolean(conversation.unread[call.uid]),
-      ),
+      listedFor: isBlocked ? FieldValue.arrayRemove(call.uid) : FieldValue.arrayUnion(call.uid),
+      unreadBy: isUnread ? FieldValue.arrayUnion(call.uid) : FieldValue.arrayRemove(call.uid),
     });
   });
 
 export const blockedPeople: Handler<'chat', 'blockedPeople'> = async (call) => {
   const { blockedUserIds } = await requireRole(call, 'member');
-  return Promise.all(
-    blockedUserIds.map(async (id) => ({ id, ...(await participantOf(call, id)) })),
+  const people = await Promise.all(
+    blockedUserIds.map(async (id) => {
+      const participant = await findParticipant(call, id);
+      return participant && { ...participant, id };
+    }),
   );
+  return people.filter((person) => person !== null);
 };

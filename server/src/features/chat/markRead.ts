@@ -1,13 +1,13 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import type { Handler } from '../../core/feature';
-import { requireOwnConversation } from './conversations';
+import { getConversationPath, requireOwnConversation } from './conversations';
 
 export const markRead: Handler<'chat', 'markRead'> = async (call, { conversationId }) => {
-  const { kind } = await requireOwnConversation(call, conversationId);
+  const conversation = await requireOwnConversation(call, conversationId);
   const notices = await call
     .collection('notifications')
     .where('userId', '==', call.uid)
-    .where('path', '==', kind === 'support' ? '/support' : `/chats/${conversationId}`)
+    .where('path', '==', getConversationPath(conversation))
     .where('readAt', '==', null)
     .limit(20)
     .get();

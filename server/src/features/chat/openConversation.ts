@@ -2,7 +2,7 @@ import { chatRefusal, commonRefusal } from '@footlight/domain';
 import type { Call, Handler } from '../../core/feature';
 import { requireRole } from '../../core/guards';
 import { find } from '../../core/read';
-import { emptyConversation, pairConversationId, peopleOf } from './conversations';
+import { emptyConversation, pairConversationId, loadParticipants } from './conversations';
 
 async function pairFor(call: Call, actId?: string, bookingId?: string): Promise<string[]> {
   if (bookingId) {
@@ -20,7 +20,7 @@ async function pairFor(call: Call, actId?: string, bookingId?: string): Promise<
 export const openConversation: Handler<'chat', 'open'> = async (call, { actId, bookingId }) => {
   await requireRole(call, 'member');
   const pair = await pairFor(call, actId, bookingId);
-  const people = await peopleOf(call, pair);
+  const people = await loadParticipants(call, pair);
   const ref = call.collection('conversations').doc(pairConversationId(pair));
   await call.db.runTransaction(async (transaction) => {
     const conversation =

@@ -1,12 +1,10 @@
 import {
-  chatRefusal,
   checkDraft,
   commonRefusal,
-  MESSAGES_PER_MINUTE,
-  MINUTE,
   parseMediaKey,
   type Conversation,
   type DraftMessage,
+  type Message,
   type SupportLink,
 } from '@footlight/domain';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -15,7 +13,7 @@ import { requireOwnFile } from '../../core/guards';
 import { fixedId } from '../../core/ids';
 import { notify, type Notice } from '../../core/notify';
 import { find } from '../../core/read';
-import { spendAllowance } from './allowance';
+import { summarizeMessage } from './conversations';
 
 interface Posting {
   conversation: Conversation;
@@ -25,8 +23,6 @@ interface Posting {
   /** The recipient, and what they are told of their first unread message. */
   notice?: Notice;
 }
-
-const PREVIEW_LENGTH = 120;
 
 /** Stores a message once for each key. `decide` may read and refuse, but not write. */
 export async function postMessage(
@@ -48,22 +44,12 @@ export async function postMessage(
   await call.db.runTransaction(async (transaction) => {
     if (await find(ref, transaction)) return;
     const { conversation, body = draft.body, link = null, notice } = await decide(transaction);
-    if (
-      !(await spendAllowance(call, transaction, {
-        kind: 'messages',
-        most: MESSAGES_PER_MINUTE,
-        perMs: MINUTE,
-      }))
-    ) {
-      throw chatRefusal('flood', { max: MESSAGES_PER_MINUTE });
-    }
-    const sentAt = call.now();
     const unread = { ...conversation.unread };
     if (notice) {
       if (!unread[notice.userId]) notify(call, transaction, notice);
       unread[notice.userId] = (unread[notice.userId] ?? 0) + 1;
     }
-    transaction.set(ref, {
+    const message: Message = {
       id: ref.id,
       key: draft.key,
       conversationId,
@@ -73,14 +59,13 @@ export async function postMessage(
       wasMasked: body !== draft.body,
       wasRemoved: false,
       link,
-      sentAt,
-    });
+      sentAt: call.now(),
+    };
+    transaction.set(ref, message);
     transaction.set(call.collection('conversations').doc(conversationId), {
       ...conversation,
+      ...summarizeMessage(message),
       listedFor: conversation.participantIds,
-      lastAuthorId: call.uid,
-      lastBody: [...body].slice(0, PREVIEW_LENGTH).join(''),
-      lastMessageAt: sentAt,
       unread,
       unreadBy: conversation.participantIds.filter((id) => unread[id]),
     });

@@ -1,17 +1,22 @@
-import { chatRefusal, commonRefusal, maskContacts, otherParticipant } from '@footlight/domain';
+import { chatRefusal, getChatPartner, maskContacts } from '@footlight/domain';
 import type { Handler } from '../../core/feature';
 import { requireRole } from '../../core/guards';
 import { find, list } from '../../core/read';
-import { bookingsBetween, peopleOf, requireOwnConversation } from './conversations';
+import {
+  bookingsBetween,
+  getConversationPath,
+  loadParticipants,
+  requireOwnConversation,
+} from './conversations';
 import { postMessage } from './postMessage';
 
 export const sendMessage: Handler<'chat', 'send'> = async (call, { conversationId, ...draft }) => {
   const opened = await requireOwnConversation(call, conversationId);
-  const recipientId = otherParticipant(opened, call.uid);
-  if (!recipientId) throw commonRefusal('notAllowed');
+  const recipientId = getChatPartner(opened, call.uid)?.id;
+  if (!recipientId) throw chatRefusal('notDelivered');
   const bookings = bookingsBetween(call, opened.participantIds);
   const [people, [paid], [newest]] = await Promise.all([
-    peopleOf(call, opened.participantIds),
+    loadParticipants(call, opened.participantIds),
     list(bookings.where('state', 'in', ['paid', 'completed', 'disputed']).limit(1)),
     list(bookings.orderBy('createdAt', 'desc').limit(1)),
   ]);
@@ -21,7 +26,8 @@ export const sendMessage: Handler<'chat', 'send'> = async (call, { conversationI
     const sender = await requireRole(call, 'member', transaction);
     const recipient = await find(call.collection('users').doc(recipientId), transaction);
     if (sender.blockedUserIds.includes(recipientId)) throw chatRefusal('blockedByYou');
-    if (!recipient || recipient.blockedUserIds.includes(call.uid))
+    // An account that is being deleted has no roles.
+    if (!recipient?.roles.includes('member') || recipient.blockedUserIds.includes(call.uid))
       throw chatRefusal('notDelivered');
     const isNewBooking =
       newest && (!conversation.bookingId || newest.createdAt > conversation.lastMessageAt);
@@ -35,7 +41,7 @@ export const sendMessage: Handler<'chat', 'send'> = async (call, { conversationI
       notice: {
         userId: recipientId,
         kind: 'newMessage',
-        path: `/chats/${conversationId}`,
+        path: getConversationPath(conversation),
         details: { name: people[call.uid]?.name ?? sender.displayName },
       },
     };

@@ -1,11 +1,12 @@
 import { onWrite, type Feature } from '../../core/feature';
+import { deleteOldNotifications } from './deleteOldNotifications';
 import { forgetDevice, registerDevice } from './devices';
+import { markAllRead } from './markAllRead';
 import { pushNotification } from './pushNotification';
-import { dropOldNotifications, markAllRead } from './upkeep';
 
 export const notifications: Feature<'notifications'> = {
   handlers: { registerDevice, forgetDevice, markAllRead },
   signedOut: ['forgetDevice'],
-  jobs: { dropOldNotifications },
+  jobs: { deleteOldNotifications },
   triggers: { pushNotification: onWrite('notifications', pushNotification) },
 };

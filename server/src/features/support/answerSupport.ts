@@ -27,6 +27,8 @@ function heldBy({ id, displayName }: User): Pick<Conversation, 'agentId' | 'agen
 export const takeChat: Handler<'support', 'take'> = (call, { conversationId }) =>
   call.db.runTransaction(async (transaction) => {
     const { agent, chat } = await openCase(call, conversationId, transaction);
+    if (chat.supportState === 'answered' || chat.supportState === 'closed')
+      throw supportRefusal('alreadyHandled');
     if (chat.supportState === 'taken' && chat.agentId !== agent.id)
       throw supportRefusal('takenBy', { name: chat.agentName ?? '' });
     transaction.update(call.collection('conversations').doc(chat.id), {
@@ -57,5 +59,10 @@ export const closeChat: Handler<'support', 'close'> = (call, { conversationId })
       supportState: 'closed',
       waitingSince: null,
     });
-    audit(call, transaction, agent, { feature: 'support', deed: 'closedChat', targetId: askerId });
+    audit(call, transaction, agent, {
+      feature: 'support',
+      deed: 'closedChat',
+      targetId: askerId,
+      note: chat.people[askerId]?.name,
+    });
   });

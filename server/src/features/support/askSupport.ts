@@ -38,7 +38,7 @@ export const askSupport: Handler<'support', 'ask'> = async (
       agentId: null,
       agentName: null,
     };
-    const people = { [call.uid]: { name: displayName, pictureKey: avatarKey } };
+    const people = { [call.uid]: { name: displayName, pictureKey: avatarKey, isAct: false } };
     return {
       link,
       conversation: { ...chat, ...queued, people, waitingSince: chat.waitingSince ?? call.now() },

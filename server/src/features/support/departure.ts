@@ -7,7 +7,7 @@ export const departure: Departure = {
     const reports = context.collection('reports');
     const conversations = context.collection('conversations');
     await deleteAll(reports.where('subjectId', '==', uid));
-    // A reported message was written to this person, and goes with their conversation.
+    // The excerpt of a reported message was written to this person, and may name them.
     await deleteAll(reports.where('reporterId', '==', uid).where('targetType', '==', 'message'));
     for await (const page of pagesOf(reports.where('reporterId', '==', uid))) {
       await Promise.all(

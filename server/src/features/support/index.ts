@@ -2,6 +2,7 @@ import type { Feature } from '../../core/feature';
 import { closeChat, replyToChat, takeChat } from './answerSupport';
 import { askSupport } from './askSupport';
 import { decideReport, finishTakedowns } from './decideReport';
+import { deleteOldReports } from './deleteOldReports';
 import { fileReport } from './fileReport';
 import { lookUp } from './lookUp';
 import { readEvidence } from './readEvidence';
@@ -17,5 +18,5 @@ export const support: Feature<'support'> = {
     readEvidence,
     lookUp,
   },
-  jobs: { finishTakedowns },
+  jobs: { finishTakedowns, deleteOldReports },
 };

@@ -1,73 +1,65 @@
-import { idSchema, type Findings, type User } from '@footlight/domain';
+import { idSchema, type AccountSummary, type Findings, type User } from '@footlight/domain';
 import { audit } from '../../core/audit';
 import type { Context } from '../../core/context';
 import type { Handler } from '../../core/feature';
 import { requireRole } from '../../core/guards';
 import { find, list } from '../../core/read';
 
-const NOTHING: Findings = { user: null, bookings: [], orders: [] };
-const MOST = 20;
+const NO_FINDINGS: Findings = { user: null, bookings: [], orders: [] };
+const MAX_RESULTS = 20;
 
-async function findingsOf(
-  context: Context,
-  { id, displayName, email, avatarKey, roles, verification, createdAt }: User,
-): Promise<Findings> {
-  const [bookings, orders] = await Promise.all([
-    list(
-      context
-        .collection('bookings')
-        .where('partyIds', 'array-contains', id)
-        .orderBy('startAt', 'desc')
-        .limit(MOST),
-    ),
-    list(
-      context
-        .collection('orders')
-        .where('buyerId', '==', id)
-        .orderBy('createdAt', 'desc')
-        .limit(MOST),
-    ),
-  ]);
-  return {
-    user: { id, displayName, email, avatarKey, roles, verification, createdAt },
-    bookings,
-    orders,
-  };
+function summarizeAccount(user: User): AccountSummary {
+  const { id, displayName, email, avatarKey, roles, verification, createdAt } = user;
+  return { id, displayName, email, avatarKey, roles, verification, createdAt };
 }
 
-async function search(context: Context, text: string): Promise<Findings> {
-  if (text.includes('@')) {
-    const [user] = await list(
-      context.collection('users').where('email', '==', text.toLowerCase()).limit(1),
-    );
-    return user ? findingsOf(context, user) : NOTHING;
-  }
-  // A pasted link ends in the id.
-  const id = idSchema.safeParse(
-    text
-      .replace(/\/?([?#].*)?$/, '')
-      .split('/')
-      .pop(),
-  ).data;
-  if (!id) return NOTHING;
+async function collectFindings(context: Context, user: User): Promise<Findings> {
+  const ownBookings = context.collection('bookings').where('partyIds', 'array-contains', user.id);
+  const ownOrders = context.collection('orders').where('buyerId', '==', user.id);
+  const [bookings, orders] = await Promise.all([
+    list(ownBookings.orderBy('startAt', 'desc').limit(MAX_RESULTS)),
+    list(ownOrders.orderBy('createdAt', 'desc').limit(MAX_RESULTS)),
+  ]);
+  return { user: summarizeAccount(user), bookings, orders };
+}
+
+async function searchByEmail(context: Context, email: string): Promise<Findings> {
+  const [user] = await list(context.collection('users').where('email', '==', email).limit(1));
+  return user ? collectFindings(context, user) : NO_FINDINGS;
+}
+
+/** `text` is an id, or a URL whose last path segment is one. */
+async function searchById(context: Context, text: string): Promise<Findings> {
+  const path = text.replace(/\/?([?#].*)?$/, '');
+  const id = idSchema.safeParse(path.split('/').pop()).data;
+  if (!id) return NO_FINDINGS;
   const [user, booking, order] = await Promise.all([
     find(context.collection('users').doc(id)),
     find(context.collection('bookings').doc(id)),
     find(context.collection('orders').doc(id)),
   ]);
-  return user
-    ? findingsOf(context, user)
-    : { user: null, bookings: booking ? [booking] : [], orders: order ? [order] : [] };
+  if (user) return collectFindings(context, user);
+
+  const payerId = booking?.customerId ?? order?.buyerId;
+  const payer = payerId ? await find(context.collection('users').doc(payerId)) : null;
+  return {
+    user: payer && summarizeAccount(payer),
+    bookings: booking ? [booking] : [],
+    orders: order ? [order] : [],
+  };
 }
 
 export const lookUp: Handler<'support', 'lookUp'> = async (call, { text }) => {
   const admin = await requireRole(call, 'admin');
-  const findings = await search(call, text);
+  const findings = text.includes('@')
+    ? await searchByEmail(call, text.toLowerCase())
+    : await searchById(call, text);
   const batch = call.db.batch();
   audit(call, batch, admin, {
     feature: 'support',
     deed: 'lookedUp',
     targetId: (findings.user ?? findings.bookings[0] ?? findings.orders[0])?.id ?? '',
+    note: findings.user?.displayName,
   });
   await batch.commit();
   return findings;

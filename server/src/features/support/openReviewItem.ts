@@ -1,6 +1,7 @@
 import type { ProfileCheckCause } from '@footlight/domain';
 import type { Context } from '../../core/context';
 import type { Writer } from '../../core/writer';
+import { createReport } from './createReport';
 
 /** An act has one such item, so renaming again and again can't flood the queue. */
 export function openReviewItem(
@@ -9,7 +10,7 @@ export function openReviewItem(
   { actId, stageName, cause }: { actId: string; stageName: string; cause: ProfileCheckCause },
 ): void {
   const ref = context.collection('reports').doc(`profile_${actId}`);
-  writer.set(ref, {
+  const report = createReport({
     id: ref.id,
     reporterId: null,
     targetType: 'profile',
@@ -20,10 +21,7 @@ export function openReviewItem(
     pictureKey: null,
     reason: cause,
     note: '',
-    status: 'open',
-    outcome: null,
-    decidedBy: null,
-    isTakedownDue: false,
     createdAt: context.now(),
   });
+  writer.set(ref, report);
 }

@@ -4,6 +4,7 @@ import type { Call } from '../../core/feature';
 import { find } from '../../core/read';
 import { unpublishAct } from '../acts/unpublishAct';
 import { requireOwnConversation } from '../chat/conversations';
+import { removeMessage } from '../chat/removeMessage';
 import { takeDownEvent } from '../events/takeDownEvent';
 
 type Target = Pick<Report, 'targetId' | 'conversationId'>;
@@ -15,7 +16,7 @@ interface Reportable {
     target: Target,
   ): Promise<Pick<Report, 'subjectId' | 'excerpt' | 'pictureKey'> | null>;
   /** Safe to run twice. */
-  takeDown(context: Context, target: Target): Promise<unknown>;
+  takeDown(context: Context, report: Report): Promise<unknown>;
 }
 
 const message: Reportable = {
@@ -27,19 +28,10 @@ const message: Reportable = {
     );
     return found && { subjectId: found.authorId, excerpt: found.body, pictureKey: found.imageKey };
   },
-  takeDown: (context, { conversationId, targetId }) =>
-    context.db.runTransaction(async (transaction) => {
-      if (!conversationId) return;
-      const chat = context.collection('conversations').doc(conversationId);
-      const ref = context.collection('conversations/*/messages', conversationId).doc(targetId);
-      const [conversation, found] = await Promise.all([
-        find(chat, transaction),
-        find(ref, transaction),
-      ]);
-      if (!conversation || !found) return;
-      transaction.update(ref, { body: '', imageKey: null, wasMasked: false, wasRemoved: true });
-      if (found.sentAt >= conversation.lastMessageAt) transaction.update(chat, { lastBody: '…' });
-    }),
+  async takeDown(context, { conversationId, targetId, pictureKey }) {
+    if (conversationId) await removeMessage(context, conversationId, targetId);
+    if (pictureKey) await context.port('media').delete(pictureKey);
+  },
 };
 
 const profile: Reportable = {

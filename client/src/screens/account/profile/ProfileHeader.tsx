@@ -1,16 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, IconButton, Pill, Text } from '../../../components';
+import { Avatar, IconButton, Text } from '../../../components';
 import { useAccount } from '../../../provider/account';
 import { useAppNavigation } from '../../navigation';
-
-const TONES = {
-  none: 'muted',
-  pending: 'warn',
-  verified: 'trust',
-  rejected: 'accent-ink',
-} as const;
+import { VerificationPill } from '../../verification/VerificationPill';
 
 export function ProfileHeader(): ReactNode {
   const { t } = useTranslation('account');
@@ -21,7 +15,7 @@ export function ProfileHeader(): ReactNode {
       <Avatar name={displayName} mediaKey={avatarKey} size={68} />
       <View className="flex-1 gap-1">
         <Text variant="section">{displayName}</Text>
-        <Pill label={t(`verification.${verification}`)} tone={TONES[verification]} />
+        <VerificationPill status={verification} />
       </View>
       <IconButton
         icon="pencil"

@@ -1,3 +1,4 @@
+import { TRADING_ROLES } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askToConfirm, ListGroup, ListRow } from '../../../components';
@@ -6,11 +7,12 @@ import { useSignOut } from '../../../services/account/session';
 import { useAppNavigation } from '../../navigation';
 import { LocationRow } from '../settings/LocationRow';
 import { AppearanceRow, LanguageRow } from '../settings/PreferenceRows';
+import { RemoveRoleRow } from './RemoveRoleRow';
 
 export function SettingsMenu(): ReactNode {
   const { t } = useTranslation(['account', 'notifications']);
   const { navigate } = useAppNavigation();
-  const { email, verification } = useAccount();
+  const { email, roles, verification } = useAccount();
   const signOut = useSignOut();
   const confirmSignOut = async (): Promise<void> => {
     const question = {
@@ -71,6 +73,9 @@ export function SettingsMenu(): ReactNode {
           subtitle={t(`verification.${verification}`)}
           onPress={() => navigate('Verification')}
         />
+        {TRADING_ROLES.filter((role) => roles.includes(role)).map((role) => (
+          <RemoveRoleRow key={role} role={role} />
+        ))}
         <ListRow
           icon="logout"
           title={t('signOut.action')}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Pill, Segments, useTimeWords } from '../../../components';
+import { Avatar, EmptyState, Pill, Segments, useTimeWords } from '../../../components';
 import { useNow } from '../../../provider/now';
 import { useCases, type CaseFilter } from '../../../services/verification/submissions';
 import type { SectionProps } from '../../admin/ConsoleSection';
@@ -10,7 +10,7 @@ import { CaseDetail } from './CaseDetail';
 const FILTERS = ['pending', 'verified', 'rejected'] as const;
 
 export function CaseQueue(selection: SectionProps): ReactNode {
-  const { t } = useTranslation('verification');
+  const { t } = useTranslation(['verification', 'account']);
   const { ago } = useTimeWords();
   const now = useNow();
   const [filter, setFilter] = useState<CaseFilter>('pending');
@@ -37,9 +37,10 @@ export function CaseQueue(selection: SectionProps): ReactNode {
         title: displayName,
         subtitle: roles
           .filter((role) => role !== 'member' || roles.length === 1)
-          .map((role) => t(`roles.${role}`))
+          .map((role) => t(`account:roles.${role}.name`))
           .join(', '),
         value: ago(reviewedAt ?? createdAt, now),
+        leading: <Avatar name={displayName} />,
         badge: earlierReason !== null && (
           <Pill icon="history" tone="warn" label={t('queue.earlier')} />
         ),

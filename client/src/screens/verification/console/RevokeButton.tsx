@@ -5,7 +5,13 @@ import { useAccount } from '../../../provider/account';
 import { useCall } from '../../../services/core/actions';
 import { ReasonSheet } from './ReasonSheet';
 
-export function RevokeButton({ userId, name }: { userId: string; name: string }): ReactNode {
+interface Props {
+  userId: string;
+  name: string;
+  onRevoked?(): void;
+}
+
+export function RevokeButton({ userId, name, onRevoked }: Props): ReactNode {
   const { t } = useTranslation('verification');
   const call = useCall();
   const isOwn = useAccount().id === userId;
@@ -25,7 +31,7 @@ export function RevokeButton({ userId, name }: { userId: string; name: string })
         <ReasonSheet
           deed="revoke"
           name={name}
-          decide={(reason) => call('verification', 'revoke', { userId, reason })}
+          decide={(reason) => call('verification', 'revoke', { userId, reason }).then(onRevoked)}
           onClose={() => setIsOpen(false)}
         />
       )}

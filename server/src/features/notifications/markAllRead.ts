@@ -1,9 +1,5 @@
-import { after, DAY } from '@footlight/domain';
-import { deleteAll } from '../../core/deleteAll';
-import type { Handler, Job } from '../../core/feature';
+import type { Handler } from '../../core/feature';
 import { pagesOf } from '../../core/read';
-
-const KEPT_FOR = 90 * DAY;
 
 export const markAllRead: Handler<'notifications', 'markAllRead'> = async (call) => {
   const notifications = call.collection('notifications');
@@ -14,8 +10,3 @@ export const markAllRead: Handler<'notifications', 'markAllRead'> = async (call)
     await batch.commit();
   }
 };
-
-export const dropOldNotifications: Job = (context) =>
-  deleteAll(
-    context.collection('notifications').where('createdAt', '<', after(context.now(), -KEPT_FOR)),
-  );

@@ -11,9 +11,9 @@ import {
   TextField,
   toast,
   useLeaveGuard,
-} from '../../components';
-import { useAction } from '../../services/core/actions';
-import { useAppNavigation, type ScreenProps } from '../navigation';
+} from '../../../components';
+import { useAction } from '../../../services/core/actions';
+import { useAppNavigation, type ScreenProps } from '../../navigation';
 
 export function ReportScreen({ route: { params } }: ScreenProps<'Report'>): ReactNode {
   const { t } = useTranslation('support');

@@ -1,5 +1,7 @@
+import type { ChatPartner } from '@footlight/domain';
 import type { ReactNode } from 'react';
-import { ListGroup, ListRow } from '../../components';
+import { useTranslation } from 'react-i18next';
+import { Avatar, ListGroup, ListRow } from '../../components';
 import { useFormat } from '../../locales/format';
 import { usePinnedBooking } from '../../services/chat/conversations';
 import { useAppNavigation } from '../navigation';
@@ -16,6 +18,20 @@ export function PinnedBooking({ bookingId }: { bookingId: string }): ReactNode {
         title={booking.serviceTitle}
         subtitle={format.dateTime(booking.startAt, booking.timeZone)}
         onPress={() => navigation.navigate('BookingDetail', { bookingId })}
+      />
+    </ListGroup>
+  );
+}
+
+export function PinnedAct({ act }: { act: ChatPartner }): ReactNode {
+  const { t } = useTranslation('chat');
+  const navigation = useAppNavigation();
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<Avatar name={act.name} mediaKey={act.pictureKey} size={32} />}
+        title={t('viewAct')}
+        onPress={() => navigation.navigate('ActProfile', { actId: act.id })}
       />
     </ListGroup>
   );

@@ -1,0 +1,14 @@
+import { DisputesSection } from '../bookings/console/DisputesSection';
+import { FailedMoneyQueue } from '../payments/console/FailedMoneyQueue';
+import { ReportsSection } from '../support/reports/ReportsSection';
+import { SupportSection } from '../support/inbox/SupportSection';
+import { CaseQueue } from '../verification/console/CaseQueue';
+import type { QueueSection } from './ConsoleSection';
+
+export const QUEUE_SECTIONS: QueueSection[] = [
+  { name: 'support', icon: 'face-agent', Body: SupportSection },
+  { name: 'verification', icon: 'card-account-details-outline', Body: CaseQueue },
+  { name: 'disputes', icon: 'scale-balance', Body: DisputesSection },
+  { name: 'reports', icon: 'flag-outline', Body: ReportsSection },
+  { name: 'money', icon: 'cash-sync', Body: FailedMoneyQueue },
+];

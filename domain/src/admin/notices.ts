@@ -1,3 +1,0 @@
-import type { Notices } from '../notifications/records';
-
-export const adminNotices = {} satisfies Notices;
