@@ -27,14 +27,14 @@ import { useSaveDetails } from '../../services/acts/edits';
 import { useCall, useWrite } from '../../services/core/actions';
 import { useAppNavigation } from '../navigation';
 import { CityField } from '../places/CityField';
-import { WithAct } from './WithAct';
+import { WithOptionalAct } from './WithOptionalAct';
 
 const formSchema = actDetailsSchema
   .pick({ stageName: true, categories: true, bio: true })
   .extend({ city: z.custom<City>(Boolean) });
 const FIRST_TERMS = { travelRadiusKm: 50, gapMinutes: 0 };
 
-function ProfileForm({ act }: { act?: EntertainerProfile }): ReactNode {
+function ProfileForm({ act }: { act: EntertainerProfile | null }): ReactNode {
   const { t } = useTranslation(['acts', 'common']);
   const navigation = useAppNavigation();
   const format = useFormat();
@@ -157,8 +157,8 @@ function ProfileForm({ act }: { act?: EntertainerProfile }): ReactNode {
 export function ProfileEditorScreen(): ReactNode {
   const { t } = useTranslation('acts');
   return (
-    <WithAct title={t('profile.title')} withoutAct={<ProfileForm />}>
+    <WithOptionalAct title={t('profile.title')}>
       {(act) => <ProfileForm act={act} />}
-    </WithAct>
+    </WithOptionalAct>
   );
 }

@@ -5,6 +5,7 @@ import { IconButton, Screen, Segments } from '../../components';
 import { useAppNavigation } from '../navigation';
 import { Agenda } from './Agenda';
 import { MonthView } from './MonthView';
+import { UnconfirmedBookingsRow } from './UnconfirmedBookingsRow';
 
 const VIEWS = ['agenda', 'month'] as const;
 
@@ -27,12 +28,13 @@ export function CalendarScreen(): ReactNode {
         />
       }
     >
-      <View className="px-4 pb-2 pt-1">
+      <View className="gap-3 px-4 pb-2 pt-1">
         <Segments<typeof view>
           value={view}
           onChange={setView}
           options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
         />
+        <UnconfirmedBookingsRow />
       </View>
       {view === 'agenda' ? <Agenda /> : <MonthView />}
     </Screen>

@@ -4,14 +4,17 @@ import {
   type BookingSide,
   type BookingState,
 } from '@footlight/domain';
-import { doc, orderBy, query, where } from 'firebase/firestore';
+import { doc, limit, orderBy, query, where } from 'firebase/firestore';
 import { useAccount } from '../../provider/account';
+import { QUEUE_PAGE_SIZE } from '../admin/queues';
 import { useCollections } from '../core/collections';
-import { useLiveDoc, type Live } from '../core/live';
+import { UNSAVED, useLiveDoc, useLiveList, type Live } from '../core/live';
 import { useLivePages, type LivePages } from '../core/livePages';
 
 export const SHELVES = ['open', 'done', 'off'] as const;
 export type Shelf = (typeof SHELVES)[number];
+
+const MAX_UNCONFIRMED_BOOKINGS = 10;
 
 const STATES: Record<Shelf, BookingState[]> = {
   open: OPEN_BOOKING_STATES,
@@ -35,6 +38,20 @@ export function useOwnBookings(side: BookingSide, shelf: Shelf): LivePages<Booki
   );
 }
 
+/** The soonest requested or accepted bookings, on either side. */
+export function useUnconfirmedBookings(): Live<Booking[]> {
+  return useLiveList(
+    ['bookings', 'unconfirmed'],
+    query(
+      useCollections()('bookings'),
+      where('partyIds', 'array-contains', useAccount().id),
+      where('state', 'in', ['requested', 'accepted']),
+      orderBy('endAt'),
+      limit(MAX_UNCONFIRMED_BOOKINGS),
+    ),
+  );
+}
+
 export function useDisputes(view: 'open' | 'decided'): LivePages<Booking> {
   const bookings = useCollections()('bookings');
   return useLivePages(
@@ -42,7 +59,7 @@ export function useDisputes(view: 'open' | 'decided'): LivePages<Booking> {
     view === 'open'
       ? query(bookings, where('state', '==', 'disputed'), orderBy('startAt'))
       : query(bookings, orderBy('decision.at', 'desc')),
-    30,
-    { keepOffline: false },
+    QUEUE_PAGE_SIZE,
+    UNSAVED,
   );
 }

@@ -1,9 +1,9 @@
 import {
   bookingsRefusal,
   bookingStateAt,
-  commonRefusal,
   gigTimeRefusal,
   gigVenueRefusal,
+  isEventClosed,
   maskContacts,
   newBooking,
   overlaps,
@@ -13,6 +13,8 @@ import type { Call, Handler } from '../../core/feature';
 import { requireRole } from '../../core/guards';
 import { fixedId } from '../../core/ids';
 import { find, list, load } from '../../core/read';
+import { loadOwnEvent } from '../events/ownEvent';
+import { requireBookingCapacity } from '../events/requireBookingCapacity';
 import { requireCity } from '../places/cities';
 import { tellParties } from './announce';
 import { requirePerformer } from './bookableAct';
@@ -20,10 +22,10 @@ import { releaseUnpaidSlots } from './deadlines';
 
 const MAX_WAITING_WITH_ONE_ACT = 20;
 
-async function requireOwnEvent(call: Call, eventId: string): Promise<void> {
-  const { promoterId, status } = await load(call.collection('events').doc(eventId));
-  if (promoterId !== call.uid) throw commonRefusal('notAllowed');
-  if (status === 'cancelled' || status === 'ended') throw bookingsRefusal('eventClosed');
+async function requireBookableEvent(call: Call, eventId: string): Promise<void> {
+  const event = await loadOwnEvent(call, eventId);
+  if (isEventClosed(event, call.now())) throw bookingsRefusal('eventClosed');
+  await requireBookingCapacity(call, event);
 }
 
 /** Spares the act's inbox. Nothing depends on it being exact, so it takes no locks. */
@@ -53,7 +55,7 @@ export const requestBooking: Handler<'bookings', 'request'> = async (call, input
     find(call.collection('services').doc(input.serviceId)),
   ]);
   if (earlier) return answer;
-  if (input.eventId) await requireOwnEvent(call, input.eventId);
+  if (input.eventId) await requireBookableEvent(call, input.eventId);
   if (!service?.active) throw bookingsRefusal('serviceGone');
 
   const actId = service.entertainerId;
@@ -90,11 +92,13 @@ export const requestBooking: Handler<'bookings', 'request'> = async (call, input
 
   await releaseUnpaidSlots(call, actId);
   await call.db.runTransaction(async (transaction) => {
-    const [twin, schedule] = await Promise.all([
+    const [duplicate, schedule] = await Promise.all([
       find(ref, transaction),
       load(call.collection('schedules').doc(actId), transaction),
+      // Read again under a lock, so that the act can't drop its role during the commit.
+      requirePerformer(call, actId, transaction),
     ]);
-    if (twin) return;
+    if (duplicate) return;
     const refusal =
       gigVenueRefusal(act, city) ??
       gigTimeRefusal({ span, schedule, minHours: service.minHours, now });

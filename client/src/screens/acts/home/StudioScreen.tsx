@@ -15,7 +15,7 @@ import {
 import { useAction } from '../../../services/core/actions';
 import { useAppNavigation } from '../../navigation';
 import { useShare } from '../../useShare';
-import { WithAct } from '../WithAct';
+import { WithOptionalAct } from '../WithOptionalAct';
 import { Checklist } from './Checklist';
 import { ListingCard } from './ListingCard';
 import { NewRequests } from './NewRequests';
@@ -142,8 +142,8 @@ function Home({ act }: { act: EntertainerProfile }): ReactNode {
 export function StudioScreen(): ReactNode {
   const { t } = useTranslation('acts');
   return (
-    <WithAct title={t('home.title')} withoutAct={<FirstVisit />}>
-      {(act) => <Home act={act} />}
-    </WithAct>
+    <WithOptionalAct title={t('home.title')}>
+      {(act) => (act ? <Home act={act} /> : <FirstVisit />)}
+    </WithOptionalAct>
   );
 }

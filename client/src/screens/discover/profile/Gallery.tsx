@@ -1,4 +1,5 @@
 import type { EntertainerProfile } from '@footlight/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +15,8 @@ export function Gallery({ act }: { act: EntertainerProfile }): ReactNode {
   const { data: items = [] } = usePublicGallery(act.id);
   const [index, setIndex] = useState(0);
   const [opened, setOpened] = useState<number | null>(null);
+  // The viewer is a modal, which would cover a screen that a notification opens.
+  const isFocused = useIsFocused();
   const firstVideo = items.findIndex(({ kind }) => kind === 'video');
   return (
     <Picture mediaKey={act.coverKey} style={FRAME}>
@@ -63,7 +66,7 @@ export function Gallery({ act }: { act: EntertainerProfile }): ReactNode {
           </Text>
         </View>
       )}
-      {opened !== null && opened < items.length && (
+      {isFocused && opened !== null && opened < items.length && (
         <MediaViewer
           name={act.stageName}
           items={items}
