@@ -9,20 +9,13 @@ import { isSeeded, seed } from './seed';
 import { startBackend } from './stack/backend';
 import { startChild, type Child } from './stack/child';
 import { findChromium } from './stack/chromium';
+import { findLanAddress } from './stack/lanAddress';
 import { runUntilStopped } from './stack/lifetime';
 import { findObstacles } from './stack/prerequisites';
 import { joinRunningWorld } from './world/world';
 
 const DATA = fromRoot('.local/data');
 const SEEDING = `${DATA}/seeding`;
-
-function lanAddress(): string {
-  const found = Object.values(networkInterfaces())
-    .flat()
-    .find((each) => each?.family === 'IPv4' && !each.internal);
-  if (!found) throw new Error('--lan needs this computer to be on a network.');
-  return found.address;
-}
 
 function startExpo(addresses: Addresses): Child {
   const reach = addresses.host === LOOPBACK ? '--localhost' : '--lan';
@@ -61,8 +54,10 @@ runUntilStopped(async (lifetime) => {
     options: { reset: { type: 'boolean' }, lan: { type: 'boolean' } },
   });
   const local = addressesFrom(firstPortSetting());
-  const addresses = flags.lan ? addressesFrom(firstPortSetting(), lanAddress()) : local;
+  const host = flags.lan ? findLanAddress(networkInterfaces()) : LOOPBACK;
+  const addresses = addressesFrom(firstPortSetting(), host);
   const obstacles = await findObstacles(local);
+  if (!host) obstacles.push('--lan needs this computer to be on a network.');
   if (!findChromium())
     console.warn('Chromium is missing. The app runs without it, but the tests need it.');
   if (obstacles.length > 0) {

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { setTimeout } from 'node:timers/promises';
+import { killProcessGroup, listChildPids } from './processes';
 
 export interface Running {
   stop(): Promise<void>;
@@ -16,16 +17,19 @@ interface ChildOptions {
   cwd: string;
   env: Record<string, string>;
   readyWhen: RegExp;
+  /** Matches the line that `command` prints once it has started a detached process of its own. */
+  detachesWhen?: RegExp;
   onLine?(line: string): void;
 }
 
-const GRACE_MS = 40_000;
+const STOP_TIMEOUT_MS = 40_000;
+const ERROR_LINE_COUNT = 20;
 
 /** Runs in a process group of its own, so that Ctrl-C reaches it once and nothing it started outlives it. */
 export function startChild(
   command: string,
   args: string[],
-  { cwd, env, readyWhen, onLine }: ChildOptions,
+  { cwd, env, readyWhen, detachesWhen, onLine }: ChildOptions,
 ): Child {
   const child = spawn(command, args, {
     cwd,
@@ -33,34 +37,31 @@ export function startChild(
     detached: true,
     stdio: ['ignore', 'pipe', 'pipe'],
   });
-  const exited = once(child, 'exit');
-  const endGroup = (): void => {
-    try {
-      if (child.pid) process.kill(-child.pid, 'SIGKILL');
-    } catch {
-      // The group has already ended.
-    }
-  };
+  const processGroupIds = child.pid ? [child.pid] : [];
+  const killProcessGroups = (): void => processGroupIds.splice(0).forEach(killProcessGroup);
   const interrupt = (): boolean => child.kill('SIGINT');
+  const exited = once(child, 'exit').finally(killProcessGroups);
   process.once('exit', interrupt);
 
   const ready = new Promise<void>((resolve, reject) => {
-    let recent: string[] = [];
+    let lastLines: string[] = [];
     for (const input of [child.stdout, child.stderr]) {
       createInterface({ input }).on('line', (line) => {
-        recent = [...recent.slice(-20), line];
+        lastLines = [...lastLines, line].slice(-ERROR_LINE_COUNT);
+        if (child.pid && detachesWhen?.test(line))
+          processGroupIds.push(...listChildPids(child.pid));
         onLine?.(line);
         if (readyWhen.test(line)) resolve();
       });
     }
-    exited.then(() => reject(new Error(`${command} stopped:\n${recent.join('\n')}`)), reject);
+    exited.then(() => reject(new Error(`${command} exited:\n${lastLines.join('\n')}`)), reject);
   });
 
   async function stop(): Promise<void> {
     process.off('exit', interrupt);
     interrupt();
-    await Promise.race([exited, setTimeout(GRACE_MS, null, { ref: false })]);
-    endGroup();
+    await Promise.race([exited, setTimeout(STOP_TIMEOUT_MS, null, { ref: false })]);
+    killProcessGroups();
   }
   return { ready, exited, stop };
 }

@@ -75,8 +75,12 @@ export function startEmulators(options: EmulatorOptions): Child {
         FOOTLIGHT_HOST: addresses.host,
       },
       readyWhen: /All emulators ready/,
+      // The CLI detaches Java, and leaves it running if the CLI itself crashes.
+      detachesWhen: /Firestore Emulator logging to/,
       onLine,
     },
   );
-  return { ...child, stop: () => child.stop().finally(() => rmSync(config, { force: true })) };
+  const removeConfig = (): void => rmSync(config, { force: true });
+  child.exited.then(removeConfig, removeConfig);
+  return child;
 }
