@@ -34,7 +34,8 @@ export function paymentPage({ standIns: { payments }, addresses }: Site): Router
     if (!charge) return void response.status(404).send(page('No such payment', ''));
     if (method !== 'POST') return void response.send(page('Test payment', chargeHtml(charge)));
     const choice = (body as { choice?: string } | undefined)?.choice;
-    if (choice === 'decline') await finish(gatewayId, 'failed');
+    const isCancelled = choice === 'leave' && charge.state === 'pending';
+    if (choice === 'decline' || isCancelled) await finish(gatewayId, 'failed');
     if (choice === 'pay' || choice === 'late') {
       const delay = choice === 'pay' ? SHORT_DELAY_MS : LATE_DELAY_MS;
       setTimeout(() => void finish(gatewayId, 'paid'), delay);
