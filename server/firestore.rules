@@ -43,6 +43,13 @@ service cloud.firestore {
       return value is int && value >= min && value <= max;
     }
 
+    // Rules have no loops. Splitting again refuses items that aren't strings or that hold a comma.
+    function isIdList(value, max) {
+      return value is list && value.size() <= max
+        && value.join(',').matches('([A-Za-z0-9_-]{1,128}(,[A-Za-z0-9_-]{1,128})*)?')
+        && (value.size() == 0 || value.join(',').split(',') == value);
+    }
+
     match /users/{id} {
       function hasValidDetails(user) {
         return isText(user.displayName, 1, 60)
@@ -51,9 +58,7 @@ service cloud.firestore {
           && user.mutedTopics is list
           && user.mutedTopics.size() <= 6
           && user.mutedTopics.hasOnly(['bookings', 'messages', 'tickets', 'events', 'money', 'account'])
-          && user.savedActIds is list
-          && user.savedActIds.size() <= 200
-          && user.savedActIds.join(',').matches('([A-Za-z0-9_-]{1,128}(,|$))*');
+          && isIdList(user.savedActIds, 200);
       }
 
       allow get: if isUser(id);

@@ -40,6 +40,8 @@ export const api = {
 export type Api = typeof api;
 export type FeatureName = keyof Api;
 export type ActionName<F extends FeatureName> = keyof Api[F] & string;
+/** As `bookings.request`. */
+export type ActionPath = { [F in FeatureName]: `${F}.${ActionName<F>}` }[FeatureName];
 export type ActionInput<F extends FeatureName, A extends ActionName<F>> =
   Api[F][A] extends Action<infer Input> ? z.input<Input> : never;
 export type ActionOutput<F extends FeatureName, A extends ActionName<F>> = OutputOf<Api[F][A]>;

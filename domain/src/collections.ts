@@ -6,6 +6,7 @@ import type { ChatCollections } from './chat/records';
 import type { DiscoverCollections } from './discover/records';
 import type { DoorCollections } from './door/records';
 import type { EventsCollections } from './events/records';
+import type { MaintenanceCollections } from './maintenance/records';
 import type { NotificationsCollections } from './notifications/records';
 import type { PaymentsCollections } from './payments/records';
 import type { ReviewsCollections } from './reviews/records';
@@ -23,6 +24,7 @@ export type Collections = AccountCollections &
   DiscoverCollections &
   DoorCollections &
   EventsCollections &
+  MaintenanceCollections &
   NotificationsCollections &
   PaymentsCollections &
   ReviewsCollections &

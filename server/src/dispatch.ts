@@ -22,31 +22,32 @@ interface AnyFeature {
   signedOut?: string[];
 }
 
-export function actionNamed(feature: FeatureName, name: string): Action {
+export function getAction(feature: FeatureName, name: string): Action {
   const actions: Actions = api[feature];
   const action = Object.hasOwn(actions, name) ? actions[name] : undefined;
   if (!action) throw commonRefusal('malformed', { field: 'action' });
   return action;
 }
 
-/** A field's length limit can cut an emoji in half, and Firestore refuses the half. */
-function mendText(value: unknown): unknown {
+/** A field's length limit can split a surrogate pair, and Firestore refuses a lone surrogate. */
+function replaceLoneSurrogates(value: unknown): unknown {
   return typeof value === 'string' ? value.replace(/\p{Surrogate}/gu, '\uFFFD') : value;
 }
 
-/** The one way into a handler: checks the caller and the input, then runs it. */
-export async function dispatch(
-  context: Context,
-  { feature, action, input, uid }: ActionCall,
-): Promise<unknown> {
-  const { handlers, signedOut }: AnyFeature = features[feature];
+/** Checks the sign-in and the input without reading anything, and returns the parsed input. */
+export function validateCall({ feature, action, input, uid }: ActionCall): unknown {
+  const { signedOut }: AnyFeature = features[feature];
   if (!uid && !signedOut?.includes(action)) throw commonRefusal('signedOut');
-  const parsed = actionNamed(feature, action).input.safeParse(input);
+  const parsed = getAction(feature, action).input.safeParse(input);
   if (!parsed.success) {
     throw commonRefusal('malformed', { field: parsed.error.issues[0]?.path.join('.') || 'input' });
   }
-  return handlers[action]?.(
-    { ...context, uid: uid ?? '' },
-    mapDeep(parsed.data, mendText) as never,
-  );
+  return mapDeep(parsed.data, replaceLoneSurrogates);
+}
+
+/** The one way into a handler. */
+export async function dispatch(context: Context, call: ActionCall): Promise<unknown> {
+  const input = validateCall(call);
+  const { handlers }: AnyFeature = features[call.feature];
+  return handlers[call.action]?.({ ...context, uid: call.uid ?? '' }, input as never);
 }

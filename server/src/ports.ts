@@ -1,4 +1,7 @@
-/** What the server needs from outside. `test/contracts/` is what any adapter must pass. */
+/**
+ * What the server needs from outside. `test/contracts/` is what any adapter must pass.
+ * Give each request a timeout of 20 seconds or less: the sweep waits for it.
+ */
 
 export interface Money {
   amountCents: number;
@@ -15,6 +18,7 @@ export interface PaymentRequest extends Money {
 }
 
 export interface PaymentStatus extends Money {
+  /** `failed` includes a payment that the payer cancelled on the provider's page. */
   state: 'pending' | 'paid' | 'failed';
 }
 
@@ -66,7 +70,14 @@ export interface StoredFile {
   durationSeconds: number | null;
 }
 
+export interface ListedFile {
+  key: string;
+  uploadedAtMs: number;
+}
+
 export interface MediaVault {
+  /** The first `limit` files, in key order, whose key starts with `prefix` and follows `startAfter`. */
+  list(prefix: string, startAfter: string, limit: number): Promise<ListedFile[]>;
   describe(key: string): Promise<StoredFile | null>;
   delete(key: string): Promise<void>;
   deleteAllOf(ownerId: string): Promise<void>;

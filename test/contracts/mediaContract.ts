@@ -1,4 +1,4 @@
-import { MAX_PHOTO_BYTES, MAX_VIDEO_BYTES } from '@footlight/domain';
+import { MAX_PHOTO_BYTES, MAX_VIDEO_BYTES, MINUTE } from '@footlight/domain';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { plainPhoto } from '../../dev/world/verifications';
@@ -104,6 +104,25 @@ export function mediaContract({ storeFor, fileOf, vault }) {
       contentType: 'video/webm',
       durationSeconds: 75,
     });
+  });
+
+  test('the vault lists the files under a prefix in key order, a page at a time', async () => {
+    const prefix = `public/${randomUUID()}`;
+    const keys = (await Promise.all([upload(prefix), upload(prefix), upload(prefix)])).sort();
+    await upload('public/owner');
+    const listKeys = async (startAfter) =>
+      (await vault.list(`${prefix}/`, startAfter, 2)).map(({ key }) => key);
+    expect(await listKeys('')).toEqual([keys[0], keys[1]]);
+    expect(await listKeys(keys[1])).toEqual([keys[2]]);
+    await vault.delete(keys[1]);
+    expect(await listKeys('')).toEqual([keys[0], keys[2]]);
+    expect(await listKeys(keys[1])).toEqual([keys[2]]);
+  });
+
+  test('a listed file has its upload time', async () => {
+    const key = await upload('identity/owner');
+    const [{ uploadedAtMs }] = await vault.list(key, '', 1);
+    expect(Math.abs(Date.now() - uploadedAtMs)).toBeLessThan(MINUTE);
   });
 
   test("the vault deletes all of one person's files, and nobody else's", async () => {

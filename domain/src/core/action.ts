@@ -11,8 +11,13 @@ export interface Action<Input extends z.ZodType = z.ZodType, Output = unknown> {
 export type Actions = Record<string, Action>;
 export type OutputOf<A> = A extends Action<z.ZodType, infer Output> ? Output : never;
 
+export const DEFAULT_CALLS_PER_MINUTE = 120;
+
 export function action<Output = void>() {
-  return <Input extends z.ZodType>(input: Input, callsPerMinute = 120): Action<Input, Output> => ({
+  return <Input extends z.ZodType>(
+    input: Input,
+    callsPerMinute = DEFAULT_CALLS_PER_MINUTE,
+  ): Action<Input, Output> => ({
     input,
     callsPerMinute,
   });
@@ -27,6 +32,7 @@ export const requestKeySchema = z.string().regex(/^[A-Za-z0-9-]{8,40}$/);
 /** Instants travel as ISO text. */
 export const instantSchema = z.iso
   .datetime({ offset: true })
+  .max(40)
   .transform((text) => new Date(text))
   .pipe(z.date().min(new Date('2000-01-01')).max(new Date('2100-01-01')));
 

@@ -57,6 +57,8 @@ export interface Outgoing {
   createdAt: Date;
 }
 
+export const UNSENT_STATES: Outgoing['state'][] = ['scheduled', 'held', 'sending', 'failed'];
+
 export type RefundCause =
   | ReturnCause
   | 'bookingCancelled'

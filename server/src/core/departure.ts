@@ -1,7 +1,7 @@
+import type { Obligation } from '@footlight/domain';
 import type { Context } from './context';
 
-export type Obligation =
-  'openBookings' | 'disputeWindow' | 'liveEvents' | 'unsentMoney' | 'upcomingTickets';
+export type { Obligation };
 
 /** A feature's part in deleting an account. */
 export interface Departure {

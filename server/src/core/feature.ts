@@ -43,11 +43,13 @@ export function onWrite<Name extends CollectionName>(
   return { collection, run };
 }
 
+export type Webhook = (context: Context, call: WebhookCall) => Promise<void>;
+
 export interface Feature<F extends FeatureName> {
   handlers: { [A in ActionName<F>]: Handler<F, A> };
   signedOut?: ActionName<F>[];
   jobs?: Record<string, Job>;
   /** Each key here and in `webhooks` names a deployed function. */
   triggers?: Record<string, Trigger>;
-  webhooks?: Record<string, (context: Context, call: WebhookCall) => Promise<void>>;
+  webhooks?: Record<string, Webhook>;
 }

@@ -9,13 +9,14 @@ const STATUS: Record<string, FunctionsErrorCode> = {
   malformed: 'invalid-argument',
   tooLarge: 'invalid-argument',
   tooFast: 'resource-exhausted',
+  quotaExceeded: 'resource-exhausted',
   unexpected: 'internal',
 };
 
-export function toHttpsError(work: string, error: unknown): HttpsError {
+export function toHttpsError(operation: string, error: unknown): HttpsError {
   if (!(error instanceof Refusal)) {
-    logFailure(work, error);
-    return toHttpsError(work, commonRefusal('unexpected'));
+    logFailure(operation, error);
+    return toHttpsError(operation, commonRefusal('unexpected'));
   }
   const { feature, reason, details, message } = error;
   return new HttpsError(

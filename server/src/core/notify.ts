@@ -19,5 +19,7 @@ export function notify(
 ): void {
   const notifications = context.collection('notifications');
   const ref = id ? notifications.doc(id) : notifications.doc();
-  writer.set(ref, { ...notice, id: ref.id, details, readAt: null, createdAt: context.now() });
+  const notification = { ...notice, id: ref.id, details, readAt: null, createdAt: context.now() };
+  // Merging keeps `pushedAt`, so writing a fixed `id` again sends no second push.
+  writer.set(ref, notification, { merge: true });
 }

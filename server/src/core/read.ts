@@ -39,14 +39,22 @@ export async function* pagesOf<Stored>(query: Query<Stored>, size = 100): AsyncG
   } while (last);
 }
 
-/** Works through every match, a page at a time. A record that fails is logged and stops no other. */
+/** Pages through `query`, `concurrency` records at a time. A failure is logged and stops no other record. */
 export async function sweepOver<Stored extends { id: string }>(
   query: Query<Stored>,
-  work: (record: Stored) => Promise<unknown>,
+  processRecord: (record: Stored) => Promise<unknown>,
+  { concurrency = 1 } = {},
 ): Promise<void> {
+  async function processOrLog(record: Stored): Promise<void> {
+    try {
+      await processRecord(record);
+    } catch (error) {
+      logFailure(`Sweeping ${record.id}`, error);
+    }
+  }
   for await (const page of pagesOf(query)) {
-    for (const record of page) {
-      await work(record).catch((error: unknown) => logFailure(`Sweeping ${record.id}`, error));
+    for (let start = 0; start < page.length; start += concurrency) {
+      await Promise.all(page.slice(start, start + concurrency).map(processOrLog));
     }
   }
 }

@@ -1,6 +1,6 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentReference, SetOptions } from 'firebase-admin/firestore';
 
 /** A transaction or a batch. */
 export interface Writer {
-  set<Stored>(ref: DocumentReference<Stored>, record: Stored): unknown;
+  set<Stored>(ref: DocumentReference<Stored>, record: Stored, options?: SetOptions): unknown;
 }

@@ -1,3 +1,4 @@
+import { UNSENT_STATES } from '@footlight/domain';
 import type { Departure } from '../../core/departure';
 import { pagesOf } from '../../core/read';
 
@@ -7,9 +8,7 @@ export const departure: Departure = {
       [
         context.collection('refunds').where('payerId', '==', uid),
         context.collection('payouts').where('payeeId', '==', uid),
-      ].map((query) =>
-        query.where('state', 'in', ['scheduled', 'held', 'sending', 'failed']).limit(1).get(),
-      ),
+      ].map((query) => query.where('state', 'in', UNSENT_STATES).limit(1).get()),
     );
     return unsent.every(({ empty }) => empty) ? [] : ['unsentMoney'];
   },

@@ -2,6 +2,7 @@ import type { Bill, Payment, ReturnCause } from '@footlight/domain';
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { Context } from '../../core/context';
 import type { Call } from '../../core/feature';
+import type { RecordLookup } from '../../core/readAll';
 import type { PaymentMemo } from './memo';
 
 /** The provider's news about one group. No purchase is in it twice, and no payment is `paid` twice. */
@@ -9,7 +10,7 @@ export interface Settlement {
   paid: Payment[];
   failed: Payment[];
   /** A document that `reads` named, as this transaction read it. */
-  stored<Stored>(ref: DocumentReference<Stored>): Stored | null;
+  stored: RecordLookup;
 }
 
 /** How something that is paid for takes part in paying. */

@@ -1,7 +1,8 @@
 import { commonRefusal, type NoticeKind, type Payment, type ReturnCause } from '@footlight/domain';
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { Context } from '../../core/context';
 import { notify } from '../../core/notify';
+import { readAll } from '../../core/readAll';
 import type { PaymentStatus } from '../../ports';
 import { writeMemo, type PaymentMemo } from './memo';
 import type { Settlement } from './payable';
@@ -44,21 +45,6 @@ function isNews({ payment, status }: Outcome): boolean {
 
 function isRightAmount({ payment, status }: Outcome): boolean {
   return payment.amountCents === status.amountCents && payment.currency === status.currency;
-}
-
-async function readTogether(
-  transaction: Transaction,
-  refs: DocumentReference<unknown>[],
-): Promise<Settlement['stored']> {
-  const distinct = new Map(refs.map((ref) => [ref.path, ref]));
-  const snapshots = await transaction.getAll(...distinct.values());
-  const records = new Map(
-    snapshots.map((snapshot) => [snapshot.ref.path, snapshot.data() ?? null]),
-  );
-  return <Stored>({ path }: DocumentReference<Stored>) => {
-    if (!records.has(path)) throw new Error(`${path} was not named in reads.`);
-    return records.get(path) as Stored | null;
-  };
 }
 
 function record(
@@ -106,7 +92,7 @@ export async function recordOutcomes(
     ...payable.reads(context, payment),
   ]);
   return context.db.runTransaction(async (transaction) => {
-    const stored = await readTogether(transaction, refs);
+    const stored = await readAll(transaction, refs);
     const current = outcomes.map(({ payment, status }) => ({
       payment: asClaimed(stored(payments.doc(payment.id)), payment),
       status,

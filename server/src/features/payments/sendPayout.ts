@@ -17,6 +17,8 @@ function claim(
   return context.db.runTransaction(async (transaction) => {
     const payout = await load(ref, transaction);
     if (!payout.dueAt || payout.scheduledAt > context.now()) return null;
+    // An overlapping run may have failed and set a later `dueAt`.
+    if (!payout.waitsFor && payout.dueAt > context.now()) return null;
     const [payee, account] = await Promise.all([
       find(context.collection('users').doc(payout.payeeId), transaction),
       find(context.collection('payoutAccounts').doc(payout.payeeId), transaction),

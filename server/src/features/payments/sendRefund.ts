@@ -5,12 +5,13 @@ import { load } from '../../core/read';
 import { paymentNotice } from './paymentNotice';
 import { trySending } from './trySending';
 
-/** Tries a queued refund now. A provider's failure isn't thrown: the sweep tries again. */
+/** Tries a refund that is due. A provider's failure isn't thrown: the sweep tries again. */
 export async function sendRefund(context: Context, id: string): Promise<void> {
   const gateway = context.port('payments');
   const ref = context.collection('refunds').doc(id);
-  const { state, failures, paymentId, amountCents, currency } = await load(ref);
-  if (state !== 'sending') return;
+  const { dueAt, failures, paymentId, amountCents, currency } = await load(ref);
+  // An overlapping run may have sent it, or failed and set a later `dueAt`.
+  if (!dueAt || dueAt > context.now()) return;
   const paymentRef = context.collection('payments').doc(paymentId);
   const payment = await load(paymentRef);
   const { gatewayId } = payment;

@@ -1,7 +1,7 @@
 import type { Order, OrderState } from '@footlight/domain';
 import { load } from '../../core/read';
 import { takingTurns } from '../../core/turns';
-import { findAll } from './readAll';
+import { findAll } from '../../core/readAll';
 import { settleOrders } from './settleOrders';
 
 /** Settles a held order as a payment would, without the gateway. */

@@ -13,7 +13,7 @@ import type { Context } from '../../core/context';
 import { fixedId } from '../../core/ids';
 import { takingTurns } from '../../core/turns';
 import { draftOrder } from './draftOrder';
-import { findAll, readAll } from './readAll';
+import { findAll, readAll } from '../../core/readAll';
 import { readSeating } from './seating';
 
 type HoldRequest = Pick<Order, 'id' | 'buyerId' | 'eventId' | 'tierId' | 'qty' | 'priceCents'>;

@@ -3,7 +3,7 @@ import type { Context } from '../../core/context';
 import type { Handler, Job } from '../../core/feature';
 import { load } from '../../core/read';
 import { inPages } from './inPages';
-import { findAll } from './readAll';
+import { findAll } from '../../core/readAll';
 import { readSeating } from './seating';
 
 /** Frees the seats of those orders that are still pending. */

@@ -1,7 +1,7 @@
 import { seatsLeftIn, type Order, type OrderEnding, type TicketTier } from '@footlight/domain';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import type { Context } from '../../core/context';
-import { findAll } from './readAll';
+import { findAll } from '../../core/readAll';
 
 /** Some tiers' seats as one transaction counts them. Nothing is written before `save`. */
 export interface Seating {

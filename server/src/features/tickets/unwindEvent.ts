@@ -7,7 +7,7 @@ import { notify } from '../../core/notify';
 import { load, sweepOver } from '../../core/read';
 import { findPayout, voidPayout } from '../payments/payouts';
 import { inPages } from './inPages';
-import { findAll } from './readAll';
+import { findAll } from '../../core/readAll';
 import { releaseHolds } from './releaseHolds';
 import { findValidTickets, voidTickets } from './voidTickets';
 

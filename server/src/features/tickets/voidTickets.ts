@@ -3,7 +3,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { Context } from '../../core/context';
 import { queueRefund } from '../payments/refunds';
 import { recordRefunds } from '../sales/figures';
-import { findAll } from './readAll';
+import { findAll } from '../../core/readAll';
 
 export type VoidCause = Extract<RefundCause, 'eventCancelled' | 'eventChanged' | 'ticketRefunded'>;
 
