@@ -1,9 +1,11 @@
+import { supportConversationId } from '@footlight/domain';
 import type { Person, Sample } from './sample';
 
 /** Who opens which address, and words that show once the screen has loaded. */
 export type Visit = [route: string, who: Person, path: string, words: string];
 
 export function sampleVisits({
+  ids,
   act,
   bookings,
   event,
@@ -69,13 +71,16 @@ export function sampleVisits({
     ['DoorShifts', 'doorStaff', '/door', 'Afterglow'],
     ['DoorScanner', 'doorStaff', `/door/${event.id}`, 'Afterglow'],
     ['DoorInvite', 'stranger', `/door/${event.id}/join/${doorInvite.token}`, 'Afterglow'],
-    ['SupportInbox', 'admin', '/support-inbox', 'Where is my receipt'],
+    ['SupportInbox', 'admin', '/support-inbox', 'Answered'],
+    ['AgentChat', 'admin', `/support-inbox/${supportConversationId(ids.customer)}`, 'my receipt'],
+    ['LookUp', 'admin', `/look-up/${ids.customer}`, 'Afterglow'],
     ['Admin', 'admin', '/admin', 'Waiting for you'],
-    ['Admin', 'admin', '/admin?section=verification', 'Kit Moreno'],
+    ['Admin', 'admin', '/admin?section=support', 'Answered'],
+    ['Admin', 'admin', '/admin?section=verification', 'Approved'],
     ['Admin', 'admin', '/admin?section=disputes', 'Disputes'],
-    ['Admin', 'admin', '/admin?section=money', '25'],
-    ['Admin', 'admin', '/admin?section=reports', 'my own speakers'],
+    ['Admin', 'admin', '/admin?section=money', 'Failed refund'],
+    ['Admin', 'admin', '/admin?section=reports', 'Reports'],
     ['Admin', 'admin', `/admin?section=lookUp&id=${order.id}`, 'Afterglow'],
-    ['Admin', 'admin', '/admin?section=audit', 'Ada Lind'],
+    ['Admin', 'admin', '/admin?section=audit', 'Audit log'],
   ];
 }

@@ -73,6 +73,16 @@ test('a person edits their details, adds a role and changes their settings', asy
   await expect(page.getByRole('button', { name: 'Darstellung Dunkel' })).toBeVisible();
 });
 
+test('an entertainer gives the role up, and is offered it again', async ({ world, open }) => {
+  const act = await addAct(world, { stageName: 'Final Bow', categories: ['other'] });
+  const page = await open(act.id, '/profile');
+  await press(page, 'Stop being an entertainer');
+  await press(page, 'Remove the role');
+  await expect(page.getByRole('button', { name: 'Studio home' })).toBeHidden();
+  await page.getByRole('tab', { name: 'Entertainer' }).click();
+  await expect(page.getByRole('button', { name: 'Become an entertainer' })).toBeVisible();
+});
+
 test('a push and a listed notification each open their screen', async ({ world, open }) => {
   const [customer, act] = await Promise.all([
     addPerson(world, { displayName: 'Pia Holm' }),
@@ -120,6 +130,24 @@ test('offline, lists stay and writes wait; back online, the app catches up by it
   await expect(page.getByRole('button', { name: 'Donau Duo had to cancel' })).toBeVisible();
   await press(page, 'Mark all as read');
   await expect(page.getByRole('img', { name: 'New', exact: true })).toHaveCount(0);
+});
+
+test('saved data opens at launch while the sign-in service does not respond', async ({
+  world,
+  open,
+}) => {
+  const { id } = await addPerson(world, { displayName: 'Noor Haddad' });
+  const page = await open(id, '/profile');
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toContain('Noor Haddad');
+
+  // A handler that never resolves the route leaves the request pending.
+  await page.route(/accounts:lookup/, () => {});
+  await page.reload();
+
+  // Shorter than the 30 s timeout of Firebase Auth.
+  await expect(page.getByRole('heading', { name: 'Noor Haddad' })).toBeVisible({ timeout: 20_000 });
 });
 
 test('signing out, even offline, leaves nothing of the person on the device', async ({

@@ -4,6 +4,7 @@ import { addAct } from '../../dev/world/acts';
 import { addBooking } from '../../dev/world/bookings';
 import { say, sendPhoto } from '../../dev/world/chats';
 import { addPerson } from '../../dev/world/people';
+import { addFile } from '../../dev/world/verifications';
 import { list, load } from '../../server/src/core/read';
 import { tracesOf } from '../support/traces';
 import { newWorld } from '../support/world';
@@ -106,6 +107,15 @@ test('blocking hides the conversation and stops messages both ways, until unbloc
   await expect(say(world, act.id, id, 'Hi')).rejects.toMatchObject({ reason: 'blockedByYou' });
   await world.call(act.id, 'chat', 'setBlocked', { userId: sam.id, isBlocked: false });
   expect(await conversation()).toMatchObject({ listedFor: [sam.id, act.id], unreadBy: [act.id] });
+});
+
+test('a conversation follows a replaced avatar', async () => {
+  const { world, sam, id, conversation } = await newChat();
+  await world.call(sam.id, 'account', 'setAvatar', { key: await addFile(world, sam.id, 'public') });
+  await say(world, sam.id, id, 'Hi');
+  const key = await addFile(world, sam.id, 'public');
+  await world.call(sam.id, 'account', 'setAvatar', { key });
+  expect((await conversation()).people[sam.id].pictureKey).toBe(key);
 });
 
 test('the block list holds at most MAX_BLOCKED people', async () => {

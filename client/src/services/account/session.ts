@@ -8,29 +8,33 @@ import { useRuntime } from '../../provider/runtime';
 import { wipeCachesExcept } from '../core/accountCache';
 import { useCollections } from '../core/collections';
 import { useLiveDoc, type Live } from '../core/live';
+import { loadSession, saveSession, type Session } from './savedSession';
 
-export interface Session {
-  uid: string;
-  /** False after a provider that shares no address. */
-  hasEmail: boolean;
-  /** What a provider calls the person. */
-  suggestedName: string;
-}
+export type { Session };
 
 /** Undefined until the saved session has been read, and null when signed out. */
 export function useSession(): Session | null | undefined {
   const { auth } = useRuntime().firebase;
   const [session, setSession] = useState<Session | null>();
+
+  // Firebase Auth reloads the user before its first callback, which on a weak signal lasts until
+  // the request's timeout. Saved tickets must open before that.
+  useEffect(() => {
+    void loadSession().then((saved) => {
+      if (saved) setSession((current) => (current === undefined ? saved : current));
+    });
+  }, []);
+
   useEffect(
     () =>
       onAuthStateChanged(auth, (user) => {
-        setSession(
-          user && {
-            uid: user.uid,
-            hasEmail: user.emailVerified,
-            suggestedName: user.displayName ?? '',
-          },
-        );
+        const next = user && {
+          uid: user.uid,
+          hasEmail: user.emailVerified,
+          suggestedName: user.displayName ?? '',
+        };
+        setSession(next);
+        void saveSession(next);
         void wipeCachesExcept(user?.uid ?? null);
         if (!user) void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
       }),

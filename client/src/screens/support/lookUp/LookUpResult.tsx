@@ -1,7 +1,7 @@
 import type { Booking, Order } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListGroup, ListRow, Loaded, Pill } from '../../../components';
+import { EmptyState, Icon, ListGroup, ListRow, Loaded, Pill } from '../../../components';
 import { useFormat } from '../../../locales/format';
 import { useLookUp } from '../../../services/support/lookUp';
 import { BookingStatePill } from '../../bookings/BookingStatePill';
@@ -18,7 +18,12 @@ function BookingRow({ booking }: { booking: Booking }): ReactNode {
     <ListRow
       title={`${getPartyName(booking, 'customer')} · ${getPartyName(booking, 'entertainer')}`}
       subtitle={`${format.span(booking, booking.timeZone)} · ${total}`}
-      trailing={<BookingStatePill state={booking.state} />}
+      trailing={
+        <>
+          <BookingStatePill state={booking.state} />
+          <Icon name="chevron-right" />
+        </>
+      }
       onPress={() => navigate('BookingDetail', { bookingId: booking.id })}
     />
   );
@@ -38,7 +43,12 @@ function OrderRow({ order }: { order: Order }): ReactNode {
     <ListRow
       title={`${order.event.title} · ${order.qty} × ${order.tierName}`}
       subtitle={details.join(' · ')}
-      trailing={<Pill tone={isPaid ? 'good' : 'muted'} label={t(`order.${order.state}`)} />}
+      trailing={
+        <>
+          <Pill tone={isPaid ? 'good' : 'muted'} label={t(`order.${order.state}`)} />
+          {order.paidAt && <Icon name="chevron-right" />}
+        </>
+      }
       onPress={order.paidAt ? () => navigate('SalesOrder', { orderId: order.id }) : undefined}
     />
   );
