@@ -26,6 +26,11 @@ const SMALLEST_POPULATION = 15_000;
 const KNOWN_ABROAD_FROM = 300_000;
 // Neighbourhoods, and places where nobody lives any more.
 const LEFT_OUT = ['PPLX', 'PPLH', 'PPLQ', 'PPLW'];
+// Hermes throws for these names on Android phones with time zone data from before 2023.
+const PORTABLE_TIME_ZONES: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'Europe/Kyiv': 'Europe/Kiev',
+};
 
 const countries = new Intl.DisplayNames('en', { type: 'region' });
 const rounded = (degrees: string): number => Number(Number(degrees).toFixed(3));
@@ -56,7 +61,7 @@ function toRow(place: Place): CityRow {
     country,
     rounded(place('lat')),
     rounded(place('lng')),
-    place('timeZone'),
+    PORTABLE_TIME_ZONES[place('timeZone')] ?? place('timeZone'),
     /^[A-Z]+$/.test(place('region')) ? place('region') : '',
     ...otherNames(place),
   ];

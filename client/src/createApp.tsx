@@ -18,6 +18,7 @@ export function createApp(runtime: Runtime): ComponentType {
   return function Footlight(): ReactNode {
     const { theme, language } = usePreferences();
     useEffect(() => applyLanguage(language), [language]);
+    useEffect(() => runtime.platform.appearance.applyTheme(theme), [theme]);
     return (
       <RuntimeContext value={runtime}>
         <GestureHandlerRootView>

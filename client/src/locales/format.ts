@@ -4,14 +4,15 @@ import i18next from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-function formatFor(language: string): Format {
+function createDeviceFormat(language: string): Format {
   const regional = getLocales().find(({ languageCode }) => languageCode === language);
-  return createFormat(regional?.languageTag ?? language, getCalendars()[0].timeZone ?? 'UTC');
+  const timeZone = getCalendars()[0].timeZone ?? 'UTC';
+  return createFormat(regional?.languageTag ?? language, timeZone, new Date());
 }
 
 export function useFormat(): Format {
   const { language } = useTranslation().i18n;
-  return useMemo(() => formatFor(language), [language]);
+  return useMemo(() => createDeviceFormat(language), [language]);
 }
 
 /** The sentence for a refusal, in the person's language. */
@@ -22,6 +23,6 @@ export function errorText(error: unknown): string {
   return i18next.t(`${error.feature}:errors.${error.reason}`, {
     defaultValue,
     count: typeof count === 'number' ? count : undefined,
-    replace: formatFor(i18next.language).details(error.details),
+    replace: createDeviceFormat(i18next.language).details(error.details),
   });
 }

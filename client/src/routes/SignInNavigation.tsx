@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { useRuntime } from '../provider/runtime';
 import { LegalScreen } from '../screens/account/legal/LegalScreen';
 import { CodeScreen } from '../screens/account/signIn/CodeScreen';
 import { EmailScreen } from '../screens/account/signIn/EmailScreen';
@@ -12,6 +13,8 @@ import { STACK_OPTIONS, useNavigationLook } from './navigationLook';
 const Stack = createStackNavigator<SignInParams>();
 
 export function SignInNavigation({ isAfterProvider }: { isAfterProvider: boolean }): ReactNode {
+  const { session } = useRuntime().platform;
+  useEffect(() => session.deleteTemporaryFiles?.(), [session]);
   useEndLastRegistration();
   return (
     <NavigationContainer {...useNavigationLook()}>

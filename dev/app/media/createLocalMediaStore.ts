@@ -13,9 +13,10 @@ export interface DeviceFiles {
   /** A PUT, answered with its status. */
   send(file: LocalFile, transfer: Transfer): Promise<number>;
   copies?: {
-    keep(file: LocalFile, key: string): Promise<void>;
+    save(file: LocalFile, key: string): Promise<void>;
     find(key: string): string | null;
-    drop(key: string): void;
+    delete(key: string): void;
+    clear(): void;
   };
 }
 
@@ -69,7 +70,7 @@ export function createLocalMediaStore({ serverUrl, device, currentUser }: Option
         .catch(unreachable);
       if (status !== 204) throw refusalFor(status, key);
       // The server deletes ID images on decision, and couldn't reach a copy here.
-      if (parseMediaKey(key)?.audience !== 'identity') await device.copies?.keep(file, key);
+      if (parseMediaKey(key)?.audience !== 'identity') await device.copies?.save(file, key);
       onProgress(1);
     },
     async url(key) {
@@ -84,7 +85,7 @@ export function createLocalMediaStore({ serverUrl, device, currentUser }: Option
     },
     async delete(key) {
       await ask('DELETE', 'media', key);
-      device.copies?.drop(key);
+      device.copies?.delete(key);
     },
   };
 }

@@ -1,7 +1,12 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import type { DeviceFiles } from './createLocalMediaStore';
 
-const copyOf = (key: string): File => new File(Paths.document, `media-${key.replaceAll('/', '.')}`);
+const getCopiesDirectory = (): Directory => new Directory(Paths.document, 'media');
+const getCopy = (key: string): File => new File(getCopiesDirectory(), key.replaceAll('/', '.'));
+
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
 
 export const phoneFiles: DeviceFiles = {
   sizeOf: async ({ uri }) => new File(uri).size,
@@ -14,10 +19,12 @@ export const phoneFiles: DeviceFiles = {
     return status;
   },
   copies: {
-    keep: ({ uri }, key) => new File(uri).copy(copyOf(key), { overwrite: true }),
-    find: (key) => (copyOf(key).exists ? copyOf(key).uri : null),
-    drop(key) {
-      if (copyOf(key).exists) copyOf(key).delete();
+    async save({ uri }, key) {
+      getCopiesDirectory().create({ idempotent: true });
+      await new File(uri).copy(getCopy(key), { overwrite: true });
     },
+    find: (key) => (getCopy(key).exists ? getCopy(key).uri : null),
+    delete: (key) => deleteIfExists(getCopy(key)),
+    clear: () => deleteIfExists(getCopiesDirectory()),
   },
 };

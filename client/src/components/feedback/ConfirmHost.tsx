@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
-import { Button } from '../button/Button';
-import { Sheet } from '../layout/Sheet';
-import { Text } from '../text/Text';
+import { useRuntime } from '../../provider/runtime';
 
 interface Question {
   title: string;
@@ -13,36 +11,25 @@ interface Question {
   cancelLabel?: string;
 }
 
-const useQuestion = create<{ open?: Question & { answer(isConfirmed: boolean): void } }>(
+const useQuestion = create<{ pending?: Question & { onAnswer(isConfirmed: boolean): void } }>(
   () => ({}),
 );
 
-/** Close any sheet first: iOS shows one modal at a time. */
-export function askToConfirm(question: Question): Promise<boolean> {
+/** Resolves false at once while another question is pending, as after a double tap. */
+export async function askToConfirm(question: Question): Promise<boolean> {
+  if (useQuestion.getState().pending) return false;
   return new Promise((resolve) => {
-    const answer = (isConfirmed: boolean): void => {
-      useQuestion.setState({ open: undefined });
+    const onAnswer = (isConfirmed: boolean): void => {
+      useQuestion.setState({ pending: undefined });
       resolve(isConfirmed);
     };
-    useQuestion.setState({ open: { ...question, answer } });
+    useQuestion.setState({ pending: { ...question, onAnswer } });
   });
 }
 
 export function ConfirmHost(): ReactNode {
   const { t } = useTranslation();
-  const { open } = useQuestion();
-  if (!open) return null;
-  return (
-    <Sheet isOpen title={open.title} onClose={() => open.answer(false)}>
-      <Text tone="muted" className="pb-2">
-        {open.body}
-      </Text>
-      <Button label={open.confirmLabel} onPress={() => open.answer(true)} />
-      <Button
-        look="quiet"
-        label={open.cancelLabel ?? t('notNow')}
-        onPress={() => open.answer(false)}
-      />
-    </Sheet>
-  );
+  const { ConfirmDialog } = useRuntime().platform.dialogs;
+  const { pending } = useQuestion();
+  return pending && <ConfirmDialog {...pending} cancelLabel={pending.cancelLabel ?? t('notNow')} />;
 }

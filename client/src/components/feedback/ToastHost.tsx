@@ -5,6 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
 import { useTheme, type Tone } from '../theme/theme';
+import { useAnnouncement } from './useAnnouncement';
 
 function ToastCard({
   tone,
@@ -15,6 +16,7 @@ function ToastCard({
   props,
 }: ToastConfigParams<{ onPress?(): void }> & { tone: Tone; icon: IconName }): ReactNode {
   const { colors } = useTheme();
+  useAnnouncement(isVisible ? text1 : null);
   if (!isVisible) return null;
   const open = (): void => {
     Toast.hide();

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
 
@@ -14,6 +15,7 @@ export function inputBox(error?: string): string {
 }
 
 export function Field({ label, hint, error, children }: PropsWithChildren<FieldProps>): ReactNode {
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       <Text variant="label">{label}</Text>

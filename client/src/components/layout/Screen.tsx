@@ -1,11 +1,14 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../provider/online';
 import { Notice } from '../feedback/Notice';
 import { Text } from '../text/Text';
 import { BackButton } from './BackButton';
+import { FormScrollView } from './FormScrollView';
+import { HeroHeader } from './HeroHeader';
+import { useBackOverride } from './useBackOverride';
 
 interface Props extends PropsWithChildren {
   title?: string;
@@ -13,6 +16,7 @@ interface Props extends PropsWithChildren {
   isTab?: boolean;
   /** Buttons at the header's end. */
   actions?: ReactNode;
+  /** Replaces leaving the screen, for the header's arrow and Android's back button. */
   onBack?(): void;
   /** Replaces the header; null shows none. */
   header?: ReactNode;
@@ -27,6 +31,7 @@ interface Props extends PropsWithChildren {
 
 // About where the shortest hero has left the buttons over it.
 const HERO_SCROLL = 160;
+const FOOTER_PADDING = 16;
 const COLUMN = 'w-full max-w-column self-center';
 
 export function Screen({
@@ -45,7 +50,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const [isPastHero, setIsPastHero] = useState(false);
-  const bottom = isTab ? 0 : insets.bottom;
+  // A footer's own padding counts towards the inset.
+  const bottomInset = isTab ? 0 : Math.max(0, insets.bottom - (footer ? FOOTER_PADDING : 0));
+  useBackOverride(onBack);
 
   const titleBar = !hero && (
     <View
@@ -56,6 +63,7 @@ export function Screen({
         role={title ? 'heading' : undefined}
         variant={isTab ? 'title' : 'card'}
         numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
         className="flex-1"
       >
         {title}
@@ -65,10 +73,15 @@ export function Screen({
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    // The offset lets the keyboard cover the inset, which would otherwise be a gap above it.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={{ flex: 1 }}
+    >
       <View
         className="flex-1 bg-canvas"
-        style={{ paddingTop: insets.top, paddingBottom: footer ? 0 : bottom }}
+        style={{ paddingTop: insets.top, paddingBottom: footer ? 0 : bottomInset }}
       >
         <View className={COLUMN}>
           {header === undefined ? titleBar : header}
@@ -84,12 +97,10 @@ export function Screen({
         </View>
         <View className={`flex-1 ${COLUMN}`}>
           {scrolls ? (
-            <ScrollView
+            <FormScrollView
               tabIndex={0}
-              keyboardShouldPersistTaps="handled"
               showsVerticalScrollIndicator={false}
               contentContainerClassName="grow"
-              scrollEventThrottle={32}
               onScroll={
                 hero
                   ? ({ nativeEvent }) => setIsPastHero(nativeEvent.contentOffset.y > HERO_SCROLL)
@@ -98,24 +109,16 @@ export function Screen({
             >
               {hero}
               <View className={`grow gap-3 px-4 pb-6 ${hero ? 'pt-3' : 'pt-1'}`}>{children}</View>
-            </ScrollView>
+            </FormScrollView>
           ) : (
             children
           )}
           {hero && (
-            <>
-              {isPastHero && (
-                <View className="absolute inset-x-0 top-0 h-[68px] border-b border-tint bg-canvas" />
-              )}
-              <View className="absolute left-4 top-3">
-                <BackButton look="overPicture" onPress={onBack} />
-              </View>
-              <View className="absolute right-4 top-3 flex-row gap-2">{actions}</View>
-            </>
+            <HeroHeader title={title} actions={actions} isSolid={isPastHero} onBack={onBack} />
           )}
         </View>
         {footer && (
-          <View className="bg-surface" style={{ paddingBottom: Math.max(bottom, 16) }}>
+          <View className="bg-surface" style={{ paddingBottom: FOOTER_PADDING + bottomInset }}>
             <View className={`gap-2 px-4 pt-3 ${COLUMN}`}>{footer}</View>
           </View>
         )}

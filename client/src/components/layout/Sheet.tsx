@@ -1,10 +1,12 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useDeferredValue, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../button/IconButton';
 import { Text } from '../text/Text';
 import { useTheme } from '../theme/theme';
+import { FormScrollView } from './FormScrollView';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -13,12 +15,28 @@ interface Props extends PropsWithChildren {
   footer?: ReactNode;
 }
 
-/** Covers toasts, so a sheet shows its errors itself. */
+const BOTTOM_PADDING = 16;
+
+/**
+ * Covers toasts, so a sheet shows its errors itself. Render a sheet that opens over another among
+ * the other's children: iOS doesn't present a modal while a sibling is presented.
+ */
 export function Sheet({ title, isOpen, onClose, footer, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { variables } = useTheme();
   const insets = useSafeAreaInsets();
-  if (!isOpen) return null;
+  const bottomInset = Math.max(0, insets.bottom - BOTTOM_PADDING);
+  // A modal would also cover a screen that a link or a push opens over its own.
+  const shouldPresent = useIsScreenFocused() && isOpen;
+  // Lags by one commit, so that a sibling that the same tap closes is dismissed first.
+  const canPresent = useDeferredValue(shouldPresent, false);
+
+  useEffect(() => {
+    // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+    if (shouldPresent) Keyboard.dismiss();
+  }, [shouldPresent]);
+
+  if (!shouldPresent || !canPresent) return null;
   return (
     <Modal
       transparent
@@ -27,29 +45,32 @@ export function Sheet({ title, isOpen, onClose, footer, children }: Props): Reac
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className="flex-1 justify-end bg-scrim md:justify-center" style={variables}>
-          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
-          <View
-            className="max-h-[88%] w-full max-w-column self-center rounded-t-3xl bg-canvas md:rounded-3xl"
-            style={{ paddingBottom: Math.max(insets.bottom, 16) }}
-          >
-            <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
-              <Text variant="section" className="flex-1">
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('close')} onPress={onClose} />
-            </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3 px-4 py-1"
+      <View className="flex-1 bg-scrim" style={variables} onAccessibilityEscape={onClose}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottomInset}
+          style={{ flex: 1, paddingTop: insets.top }}
+        >
+          <View className="flex-1 justify-end md:justify-center">
+            <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+            <View
+              className="max-h-[92%] w-full max-w-column self-center rounded-t-3xl bg-canvas md:rounded-3xl"
+              style={{ paddingBottom: BOTTOM_PADDING + bottomInset }}
             >
-              {children}
-            </ScrollView>
-            {footer && <View className="gap-2 px-4 pt-3">{footer}</View>}
+              <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
+                <Text variant="section" maxFontSizeMultiplier={1.5} className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t('close')} onPress={onClose} />
+              </View>
+              <FormScrollView contentContainerClassName="gap-3 px-4 py-1">
+                {children}
+              </FormScrollView>
+              {footer && <View className="gap-2 px-4 pt-3">{footer}</View>}
+            </View>
           </View>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </View>
     </Modal>
   );
 }

@@ -14,6 +14,9 @@ const VARIANTS = {
   tiny: 'font-semibold text-[11px] leading-[14px]',
 };
 
+// WCAG asks for 200%. iOS goes up to 357%, where a single word no longer fits a line.
+export const MAX_FONT_SCALE = 2;
+
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
@@ -33,6 +36,7 @@ export function Text({
   return (
     <NativeText
       role={variant === 'title' || variant === 'section' ? 'heading' : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={`${VARIANTS[variant]} ${className}`}
       style={[{ color: colors[tone] }, tabular && { fontVariant: ['tabular-nums'] }, style]}
       {...props}

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { Field, inputBox } from '../../components/form/Field';
-import { useTheme } from '../../components/theme/theme';
 import type { MomentInputProps, PickersPlatform } from '../types/pickers';
 
 function MomentInput({ label, hint, error, mode, value, onChange }: MomentInputProps): ReactNode {
-  const { scheme } = useTheme();
   return (
     <Field label={label} hint={hint} error={error}>
       <input
@@ -14,7 +12,6 @@ function MomentInput({ label, hint, error, mode, value, onChange }: MomentInputP
         value={value ?? ''}
         onChange={({ target }) => onChange(target.value || null)}
         className={`${inputBox(error)} w-full min-w-0 font-regular text-[16px] text-ink`}
-        style={{ colorScheme: scheme }}
       />
     </Field>
   );

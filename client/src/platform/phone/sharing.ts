@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { SharingPlatform } from '../types/sharing';
+import { EXPORT_DIRECTORY } from './temporaryFiles';
 
 export const sharing: SharingPlatform = {
   async shareLink({ title, url }) {
@@ -10,8 +11,8 @@ export const sharing: SharingPlatform = {
     return 'shared';
   },
   async saveFile({ name, contentType, text }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, EXPORT_DIRECTORY, name);
+    file.create({ intermediates: true, overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType: contentType });
   },

@@ -1,5 +1,7 @@
+import type { AppearancePlatform } from './appearance';
 import type { CalendarPlatform } from './calendar';
 import type { CheckoutPlatform } from './checkout';
+import type { DialogsPlatform } from './dialogs';
 import type { MapPlatform } from './map';
 import type { MediaPlatform } from './media';
 import type { PickersPlatform } from './pickers';
@@ -9,8 +11,10 @@ import type { SharingPlatform } from './sharing';
 
 /** What phones and browsers do in different ways. */
 export interface DevicePlatform {
+  appearance: AppearancePlatform;
   calendar: CalendarPlatform;
   checkout: CheckoutPlatform;
+  dialogs: DialogsPlatform;
   map: MapPlatform;
   media: MediaPlatform;
   pickers: PickersPlatform;
