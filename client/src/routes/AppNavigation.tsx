@@ -1,13 +1,12 @@
 import {
-  getStateFromPath,
+  CommonActions,
   NavigationContainer,
   StackActions,
   useNavigationContainerRef,
-  type LinkingOptions,
+  type NavigationAction,
   type ParamListBase,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { createURL } from 'expo-linking';
 import type { ComponentType, ReactNode } from 'react';
 import { toast } from '../components';
 import { useRuntime } from '../provider/runtime';
@@ -15,57 +14,54 @@ import { OpenPathContext } from '../screens/notifications/openPath';
 import { useLanguageOnAccount } from '../services/account/language';
 import { usePushMessages } from '../services/notifications/push';
 import { routes } from './features';
+import {
+  findRouteByPath,
+  getLinkPrefixes,
+  linkingConfig,
+  TAB_NAMES,
+  type LinkedRoute,
+} from './linking';
 import { MainTabs } from './MainTabs';
 import { STACK_OPTIONS, useNavigationLook } from './navigationLook';
+import { renderScreenLayout } from './screenLayout';
+import { useUrlListener } from './useUrlListener';
 
 const Stack = createStackNavigator();
-const TAB_NAMES = ['Discover', 'Events', 'Calendar', 'Inbox', 'Profile'];
-const all = Object.entries(routes) as [string, { path: string; screen: ComponentType }][];
-const tabs = all.filter(([name]) => TAB_NAMES.includes(name));
-const stacked = all.filter(([name]) => !TAB_NAMES.includes(name));
-const pathsOf = (entries: typeof all): Record<string, string> =>
-  Object.fromEntries(entries.map(([name, { path }]) => [name, path]));
+const stackRoutes = Object.entries(routes).filter(([name]) => !TAB_NAMES.includes(name));
 
-const config = {
-  initialRouteName: 'Tabs',
-  screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(stacked) },
-} as LinkingOptions<ParamListBase>['config'];
-
-function screenAt(path: string): { name: string; params?: object } | undefined {
-  const top = getStateFromPath(path, config)?.routes.at(-1);
-  return top?.state?.routes.at(-1) ?? top;
+function createOpenAction({ name, params }: LinkedRoute): NavigationAction {
+  if (TAB_NAMES.includes(name)) return StackActions.popTo('Tabs', { screen: name, params });
+  // On Android a provider's return URL arrives as a link, for the screen that is waiting for it.
+  if (params && 'returned' in params) return CommonActions.navigate(name, params);
+  return StackActions.push(name, params);
 }
 
 interface Props {
-  openingUrl: string | null;
+  initialUrl: string | null;
   startsWithVerification: boolean;
 }
 
-export function AppNavigation({ openingUrl, startsWithVerification }: Props): ReactNode {
+export function AppNavigation({ initialUrl, startsWithVerification }: Props): ReactNode {
   const { webUrl } = useRuntime().settings;
   const navigation = useNavigationContainerRef<ParamListBase>();
 
-  const openPath = (path: string): void => {
-    const { name, params } = screenAt(path) ?? { name: 'Inbox' };
-    navigation.dispatch(
-      TAB_NAMES.includes(name)
-        ? StackActions.popTo('Tabs', { screen: name })
-        : StackActions.push(name, params),
-    );
-  };
-  const isShowing = (path: string): boolean => {
-    const [current, target] = [navigation.getCurrentRoute(), screenAt(path)];
+  const isCurrentRoute = (route: LinkedRoute | undefined): boolean => {
+    const current = navigation.getCurrentRoute();
     return (
-      current?.name === target?.name &&
-      JSON.stringify(current?.params) === JSON.stringify(target?.params)
+      current?.name === route?.name &&
+      JSON.stringify(current?.params) === JSON.stringify(route?.params)
     );
   };
+  const openRoute = (route: LinkedRoute): void => {
+    if (!isCurrentRoute(route)) navigation.dispatch(createOpenAction(route));
+  };
+  const openPath = (path: string): void => openRoute(findRouteByPath(path) ?? { name: 'Inbox' });
 
   useLanguageOnAccount();
+  useUrlListener(({ route }) => openRoute(route));
   usePushMessages(({ title, body, path, wasOpened }) => {
-    if (isShowing(path)) return;
     if (wasOpened) openPath(path);
-    else toast.news(title, body, () => openPath(path));
+    else if (!isCurrentRoute(findRouteByPath(path))) toast.news(title, body, () => openPath(path));
   });
 
   return (
@@ -75,15 +71,17 @@ export function AppNavigation({ openingUrl, startsWithVerification }: Props): Re
         ref={navigation}
         onReady={() => startsWithVerification && openPath('/verification')}
         linking={{
-          config,
-          prefixes: [createURL('/'), ...(webUrl ? [webUrl] : [])],
-          getInitialURL: () => openingUrl,
+          config: linkingConfig,
+          prefixes: getLinkPrefixes(webUrl),
+          getInitialURL: () => initialUrl,
+          // The default would load a second event or booking into the first one's open screen.
+          subscribe: () => undefined,
         }}
       >
-        <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
           <Stack.Screen name="Tabs" component={MainTabs} />
-          {stacked.map(([name, { screen }]) => (
-            <Stack.Screen key={name} name={name} component={screen} />
+          {stackRoutes.map(([name, { screen }]) => (
+            <Stack.Screen key={name} name={name} component={screen as ComponentType} />
           ))}
         </Stack.Navigator>
       </NavigationContainer>

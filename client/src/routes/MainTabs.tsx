@@ -3,8 +3,10 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar } from '../components/layout/TabBar';
 import { useUnreadCount } from '../services/chat/unread';
+import { useUnreadNotificationCount } from '../services/notifications/notifications';
 import { useHeldTickets } from '../services/tickets/heldTickets';
 import { routes } from './features';
+import { renderTabLayout } from './screenLayout';
 
 const Tab = createBottomTabNavigator();
 
@@ -20,15 +22,19 @@ export function MainTabs(): ReactNode {
   const { t } = useTranslation();
   // Saves tickets for offline use without My Tickets having been opened.
   useHeldTickets();
-  const unread = useUnreadCount();
+  const badges: Record<string, number> = {
+    Inbox: useUnreadCount(),
+    Profile: useUnreadNotificationCount(),
+  };
   const tabs = TABS.map((tab) => ({
     ...tab,
     label: t(`tabs.${tab.name}`),
-    badge: tab.name === 'Inbox' ? unread : 0,
+    badge: badges[tab.name] ?? 0,
   }));
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={renderTabLayout}
       tabBar={({ state, navigation }) => (
         <TabBar
           tabs={tabs}

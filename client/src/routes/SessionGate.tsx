@@ -14,7 +14,7 @@ import { createAccountCache } from '../services/core/accountCache';
 import { AppNavigation } from './AppNavigation';
 import { SignInNavigation } from './SignInNavigation';
 import { SignUpNavigation } from './SignUpNavigation';
-import { useOpeningUrl } from './useOpeningUrl';
+import { useInitialUrl } from './useInitialUrl';
 
 function Restored({ children }: PropsWithChildren): ReactNode {
   return useIsRestoring() ? null : children;
@@ -31,10 +31,10 @@ function AccountCache({ uid, children }: PropsWithChildren<{ uid: string | null 
 
 function SignedIn({
   session,
-  openingUrl,
+  initialUrl,
 }: {
   session: Session;
-  openingUrl: string | null;
+  initialUrl: string | null;
 }): ReactNode {
   const user = useUserRecord(session.uid);
   const [verifiesNow, setVerifiesNow] = useState(false);
@@ -55,7 +55,7 @@ function SignedIn({
     );
   return (
     <AccountContext value={user.data}>
-      <AppNavigation openingUrl={openingUrl} startsWithVerification={verifiesNow} />
+      <AppNavigation initialUrl={initialUrl} startsWithVerification={verifiesNow} />
       <CalendarSync />
     </AccountContext>
   );
@@ -65,13 +65,13 @@ function SignedIn({
 export function SessionGate(): ReactNode {
   const session = useSession();
   const complete = session?.hasEmail ? session : null;
-  const openingUrl = useOpeningUrl(complete?.uid ?? null);
+  const initialUrl = useInitialUrl(complete?.uid ?? null);
   useQuickReconnect();
   if (session === undefined) return null;
   return (
     <AccountCache key={session?.uid} uid={complete?.uid ?? null}>
       {complete ? (
-        <SignedIn session={complete} openingUrl={openingUrl} />
+        <SignedIn session={complete} initialUrl={initialUrl} />
       ) : (
         <SignInNavigation isAfterProvider={session !== null} />
       )}
