@@ -27,6 +27,15 @@ const forbid = (folder, ...patterns) => ({
   },
 });
 
+const MISSING_IN_HERMES = [
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'MemberExpression[object.name=/^(Array|Map|Object)$/][property.name=/^(fromAsync|groupBy)$/]',
+  'MemberExpression[property.name=/^(toSorted|formatToParts|formatRange(ToParts)?)$/]',
+  'Property[key.name=/^(notation|signDisplay)$/]',
+  // Iterator helpers, as in map.values().filter().
+  'CallExpression > MemberExpression[property.name!="next"] > CallExpression[arguments.length=0][callee.property.name=/^(entries|keys|values)$/]',
+].map((selector) => ({ selector, message: 'Hermes lacks this. See docs/phone.md.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.local', 'screens', 'test-results']),
   expo,
@@ -60,6 +69,11 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
+  {
+    files: ['{client,domain,dev/app}/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'client/src/platform/browser/**'],
+    rules: { 'no-restricted-syntax': ['error', ...MISSING_IN_HERMES] },
+  },
   forbid('domain', CLIENT, SERVER, FRAMEWORKS),
   forbid('server', CLIENT),
   forbid('server/src/core', CLIENT, above('features')),

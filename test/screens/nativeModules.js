@@ -25,18 +25,41 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: () => ({}) }));
+jest.mock('expo-video', () => ({
+  VideoView: 'VideoView',
+  useVideoPlayer: () => ({}),
+  createVideoPlayer: jest.fn(),
+}));
 jest.mock('expo-calendar', () => ({}));
 jest.mock('expo-image', () => ({
   Image: Object.assign(() => null, { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() }),
 }));
 jest.mock('expo-camera', () => {
-  const request = async () => ({ granted: true });
-  return { CameraView: 'CameraView', useCameraPermissions: () => [null, request] };
+  const getPermission = async () => ({
+    granted: require('./recordedFirebase').device.hasCameraPermission,
+  });
+  return {
+    CameraView: 'CameraView',
+    useCameraPermissions: () => [null, getPermission, getPermission],
+  };
 });
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => {
+  const { createHash, randomFillSync, randomUUID } = require('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID,
+    getRandomValues: randomFillSync,
+    digestStringAsync: async (algorithm, text, options) =>
+      createHash(algorithm)
+        .update(text)
+        .digest(options?.encoding ?? 'hex'),
+  };
+});
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
-jest.mock('expo-secure-store', () => ({ setItemAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock',
+  setItemAsync: jest.fn(),
+}));
 jest.mock('expo-web-browser', () => ({
   maybeCompleteAuthSession: jest.fn(),
   openAuthSessionAsync: jest.fn(async () => ({ type: 'cancel' })),
@@ -45,7 +68,15 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', languageTag: 'en-US' }],
   getCalendars: () => [{ timeZone: 'America/New_York' }],
 }));
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {
+    executionEnvironment: 'bare',
+    expoConfig: { scheme: 'footlight', android: { package: 'app.footlight' } },
+  },
+}));
 jest.mock('expo-linking', () => ({
-  createURL: (path) => `footlight://${path.replace(/^\//, '')}`,
-  useLinkingURL: () => require('./recordedFirebase').device.url,
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(),
 }));

@@ -4,56 +4,84 @@ import { readFileSync } from 'node:fs';
 export const { sample, records, answers } = unpackDates(
   JSON.parse(readFileSync('.local/sample.json', 'utf8')),
 );
-export const device = { uid: null, url: null, calls: [] };
+export const device = { uid: null, hasCameraPermission: true, calls: [] };
 
 const OPERATORS = {
-  '==': (held, wanted) => held === wanted,
-  '!=': (held, wanted) => held !== wanted,
-  '<': (held, wanted) => held < wanted,
-  '<=': (held, wanted) => held <= wanted,
-  '>': (held, wanted) => held > wanted,
-  '>=': (held, wanted) => held >= wanted,
-  in: (held, wanted) => wanted.includes(held),
-  'array-contains': (held, wanted) => held.includes(wanted),
+  '==': (actual, expected) => actual === expected,
+  '!=': (actual, expected) => actual !== expected,
+  '<': (actual, expected) => actual < expected,
+  '<=': (actual, expected) => actual <= expected,
+  '>': (actual, expected) => actual > expected,
+  '>=': (actual, expected) => actual >= expected,
+  in: (actual, expected) => expected.includes(actual),
+  'array-contains': (actual, expected) => actual.includes(expected),
 };
 
-function snapshotOf({ path, filters = [] }) {
-  const docs = Object.entries(records)
-    .filter(
-      ([at, record]) => at === `${path}/${record.id}` && filters.every((keeps) => keeps(record)),
-    )
-    .map(([, record]) => ({ data: () => record }));
+const getField = (record, field) => field.split('.').reduce((value, name) => value?.[name], record);
+const compareValues = (a, b) => Number(a > b) - Number(a < b);
+
+/** A constraint maps a list of records to the list that satisfies it. */
+function createSnapshot({ path, constraints = [] }) {
+  const collection = Object.entries(records)
+    .filter(([recordPath, record]) => recordPath === `${path}/${record.id}`)
+    .map(([, record]) => record);
+  const docs = constraints
+    .reduce((matches, applyConstraint) => applyConstraint(matches), collection)
+    .map((record) => ({ data: () => record }));
   return { docs, data: () => records[path], metadata: { fromCache: false } };
 }
 
-function tell(listener, news) {
-  const timer = setTimeout(() => listener(news));
+function emitAsync(listener, value) {
+  const timer = setTimeout(() => listener(value));
   return () => clearTimeout(timer);
 }
 
 export const firestore = {
   collection: (_db, path) => ({ withConverter: () => ({ path }) }),
   doc: ({ path }, id) => ({ path: `${path}/${id}` }),
-  query: ({ path, filters = [] }, ...more) => ({ path, filters: [...filters, ...more] }),
-  where: (field, operator, wanted) => (record) =>
-    OPERATORS[operator](
-      field.split('.').reduce((value, name) => value?.[name], record),
-      wanted,
+  query: ({ path, constraints = [] }, ...more) => ({
+    path,
+    constraints: [...constraints, ...more],
+  }),
+  where: (field, operator, expected) => (matches) =>
+    matches.filter((record) => OPERATORS[operator](getField(record, field), expected)),
+  orderBy: (field, direction) => (matches) =>
+    matches.sort(
+      (a, b) =>
+        compareValues(getField(a, field), getField(b, field)) * (direction === 'desc' ? -1 : 1),
     ),
-  orderBy: () => () => true,
-  limit: () => () => true,
-  startAfter: () => () => false,
-  documentId: () => 'id',
-  getDocsFromServer: async (target) => snapshotOf(target),
-  onSnapshot: (target, _options, listener) => tell(listener, snapshotOf(target)),
+  // The sample fits on one page.
+  limit: () => (matches) => matches,
+  startAfter: () => () => [],
+  documentId: () => '__name__',
+  getDocsFromServer: async (target) => createSnapshot(target),
+  onSnapshot: (target, _options, listener) => emitAsync(listener, createSnapshot(target)),
   enableNetwork: async () => undefined,
   disableNetwork: async () => undefined,
 };
 
+const authListeners = new Set();
+const getCurrentUser = () => device.uid && { uid: device.uid, emailVerified: true };
+
+export function setCurrentUser(uid) {
+  device.uid = uid;
+  for (const listener of authListeners) listener(getCurrentUser());
+}
+
 export const auth = {
   getReactNativePersistence: (storage) => storage,
-  onAuthStateChanged: (_auth, listener) =>
-    tell(listener, device.uid && { uid: device.uid, emailVerified: true }),
+  onAuthStateChanged(_auth, listener) {
+    const cancelEmit = emitAsync(listener, getCurrentUser());
+    authListeners.add(listener);
+    return () => {
+      cancelEmit();
+      authListeners.delete(listener);
+    };
+  },
+  OAuthProvider: class {
+    credential = (tokens) => tokens;
+  },
+  signInWithCredential: jest.fn(async () => setCurrentUser(sample.ids.customer)),
 };
 
 export const functions = {

@@ -1,0 +1,48 @@
+import { timeoutManager } from '@tanstack/react-query';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import { DeviceEventEmitter, Linking } from 'react-native';
+import { createApp } from '../../client/src/createApp';
+import { platform } from '../../client/src/platform';
+import { identityProvidersFor } from '../../client/src/services/account/identityProviders';
+import { device, sample } from './recordedFirebase';
+
+configure({ asyncUtilTimeout: 20_000 });
+// Otherwise the cache's garbage collection timers keep Jest alive for five minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+
+export const WEB_URL = 'https://footlight.example';
+
+const App = createApp({
+  firebase: { auth: {}, db: {}, functions: {} },
+  platform,
+  settings: { currency: 'USD', webUrl: WEB_URL },
+  ports: {
+    media: { url: async (key) => `file:///${key}` },
+    identityProviders: identityProvidersFor({
+      googleClientId: 'google-client',
+      appleClientId: 'apple-client',
+      webUrl: WEB_URL,
+    }),
+  },
+});
+
+Linking.addEventListener.mockImplementation((type, listener) =>
+  DeviceEventEmitter.addListener(type, listener),
+);
+
+/** Cold-starts the app from a link, as a person of the sample, or signed out for null. */
+export function launchApp(person, url) {
+  Object.assign(device, { uid: person && sample.ids[person], calls: [] });
+  getLinkingURL.mockReturnValue(url.startsWith('/') ? `footlight:/${url}` : url);
+  render(<App />);
+}
+
+export const receiveUrl = (url) => act(() => DeviceEventEmitter.emit('url', { url }));
+export const pressByLabel = async (label) => fireEvent.press(await screen.findByLabelText(label));
+export const findNativeView = (type) => waitFor(() => screen.UNSAFE_getByType(type));

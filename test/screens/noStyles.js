@@ -1,1 +1,0 @@
-// Jest draws nothing, so the stylesheet is left out.
