@@ -33,6 +33,7 @@ test('without a camera, codes are typed and each refusal has its own words', asy
   await expect(door.getByLabel('Door reference')).toHaveValue('AAAA-AAAA');
 
   await enter(door, showReference(good.reference).toLowerCase(), 'Admitted');
+  await expect(door.getByText('General · 1 of 3', { exact: true })).toBeVisible();
   await expect(door.getByText('1 checked in')).toBeVisible();
   await button(door, 'Undo').click();
   await expect(door.getByText('0 checked in')).toBeVisible();

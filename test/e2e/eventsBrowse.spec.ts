@@ -1,7 +1,8 @@
 import { after, DAY, dayIn, HOUR } from '@footlight/domain';
 import { readFile } from 'node:fs/promises';
+import { listenTargetsIn } from '../../dev/stack/chromium';
 import { addEvent } from '../../dev/world/events';
-import { addPerson } from '../../dev/world/people';
+import { addPerson, addVerified } from '../../dev/world/people';
 import { holdTickets } from '../../dev/world/tickets';
 import { nearestCity } from '../../server/src/features/places/cities';
 import { expect, test } from '../support/browser';
@@ -65,6 +66,45 @@ test('with location denied, Events asks for a city and lists, filters and maps i
   await pin.click();
   await button(page, /Spud Laughs.*The Kiln/).click();
   await expect(page.getByRole('heading', { name: 'Spud Laughs' })).toBeVisible();
+});
+
+/** Events with equal times, so that only the id separates one page from the next. */
+async function addSimultaneousEvents(world, city, count) {
+  const { id: promoterId } = await addVerified(world, 'promoter');
+  const startAt = after(world.now(), 3 * DAY);
+  await Promise.all(
+    Array.from({ length: count }, (_, index) =>
+      addEvent(world, { id: `${promoterId}-${100 + index}`, title: `Set ${index + 1}`, promoterId, city, startAt }),
+    ),
+  );
+}
+
+test('the list reads ten events first, and the rest on scrolling', async ({ world, open }) => {
+  const city = nearestCity({ lat: 41.14, lng: -104.82 });
+  await addSimultaneousEvents(world, city, 12);
+  const page = await open((await addPerson(world, { city })).id, '/profile');
+  const limits = [];
+  page.on('request', (request) => {
+    for (const { query } of listenTargetsIn(request))
+      if (JSON.stringify(query ?? {}).includes('"cell"')) limits.push(query.structuredQuery.limit);
+  });
+  await page.getByRole('tab', { name: 'Events' }).click();
+  await page.getByText('Set 1', { exact: true }).hover();
+  expect(limits).toEqual([10]);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText('Set 12')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  expect(limits).toEqual([10, 40]);
+});
+
+test('the map shows the events of every page', async ({ world, open }) => {
+  const city = nearestCity({ lat: 45.783, lng: -108.5 });
+  await addSimultaneousEvents(world, city, 12);
+  const page = await open((await addPerson(world, { city })).id, '/events');
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await expect(button(page, '12 events')).toBeVisible();
 });
 
 test('a shared link opens the event from a cold start, and after signing in', async ({

@@ -68,6 +68,30 @@ test('a promoter lists a night, past bad input and a reload', async ({ world, op
   expect(events[0].lat).toBeLessThan(promoter.city.lat - 0.01);
 });
 
+for (const { params, label } of [
+  { params: 'step=details', label: 'Event name' },
+  { params: 'step=venue', label: 'Venue name' },
+  { params: 'step=tickets&tierId=new', label: 'Tier name' },
+]) {
+  test(`a reload keeps the unsaved "${label}"`, async ({ world, open }) => {
+    const draft = await addEvent(world, { status: 'draft' });
+    const page = await open(draft.promoterId, `/promoter/editor?eventId=${draft.id}&${params}`);
+    await page.getByLabel(label).fill('Half typed');
+    await page.reload();
+    await expect(page.getByLabel(label)).toHaveValue('Half typed');
+  });
+}
+
+test('restored input counts as unsaved, and discarding deletes it', async ({ world, open }) => {
+  const page = await open((await addVerified(world, 'promoter')).id, '/promoter/editor');
+  await page.getByLabel('Event name').fill('Half typed');
+  await page.reload();
+  await expect(page.getByLabel('Event name')).toHaveValue('Half typed');
+  await button(page, /^Back$/).click();
+  await button(page, 'Discard').click();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Half typed');
+});
+
 test('an unverified promoter who taps Publish is led to verification @check-12', async ({
   world,
   open,

@@ -114,7 +114,7 @@ test('the dashboard totals every event, and a paid-out order can’t be refunded
   await expect(page).toHaveURL(new RegExp(`/promoter/events/${next.id}`));
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('button', { name: /Half Baked/ }).click();
-  await expect(page).toHaveURL(/\/promoter\/editor/);
+  await expect(page.getByRole('button', { name: 'Delete event' })).toBeVisible();
 
   await page.goto(`/promoter/orders/${past.order.id}`);
   await expect(page.getByText('Refunds are closed')).toBeVisible();

@@ -1,3 +1,4 @@
+import { after, DAY, HOUR } from '@footlight/domain';
 import { addEvent } from '../../dev/world/events';
 import { addPerson } from '../../dev/world/people';
 import { buyTickets } from '../../dev/world/tickets';
@@ -5,6 +6,7 @@ import { announceEventChange } from '../../server/src/features/tickets/announceE
 import { unwindEvent } from '../../server/src/features/tickets/unwindEvent';
 import { expect, test } from '../support/browser';
 import { payAtProvider } from '../support/checkout';
+import { addSoldNight } from '../support/sales';
 import { testStack } from '../support/testStack';
 
 const button = (page, name) => page.getByRole('button', { name });
@@ -117,6 +119,35 @@ test('failing or leaving releases the seats, and a double tap holds them once', 
   await button(page.getByRole('dialog'), 'Release the seats').click();
   await expect(shown(page, '100 left')).toBeVisible();
   await expect.poll(sold).toBe(0);
+});
+
+test("cancelling on the provider's page releases the seats and offers a retry", async ({ world, open }) => {
+  const { event, buyer, sold } = await onSale(world);
+  const page = await open(buyer, `/events/${event.id}`);
+  await button(page, 'Buy 1 ticket').click();
+  await payAtProvider(page, 'left');
+  await expect(button(page, 'Try again · $25.00')).toBeVisible();
+  expect(await sold()).toBe(0);
+});
+
+test("closing the provider's page asks, releases the seats and offers a retry", async ({ world, open }) => {
+  const { event, buyer, sold } = await onSale(world);
+  const page = await open(buyer, `/events/${event.id}`);
+  await button(page, 'Buy 1 ticket').click();
+  await heading(page, 'Test payment').waitFor();
+  await page.goBack();
+  await button(page, 'Release the seats').click();
+  await expect(button(page, 'Try again · $25.00')).toBeVisible();
+  expect(await sold()).toBe(0);
+});
+
+test('an unused ticket keeps its code while the door is open after the end', async ({ world, open }) => {
+  const { event, buyer } = await addSoldNight(world.at(after(world.now(), -DAY)), {
+    startAt: after(world.now(), -7 * HOUR),
+    endAt: after(world.now(), -HOUR),
+  });
+  const page = await open(buyer.id, `/tickets/${event.id}`);
+  await expect(codes(page)).toBeVisible();
 });
 
 test('a free ticket is issued at once, and a friend claims it by link', async ({ world, open }) => {

@@ -1,10 +1,11 @@
-import { after, DAY, HOUR } from '@footlight/domain';
+import { after, DAY, EVENT_LIMITS, HOUR } from '@footlight/domain';
 import { expect, test } from 'vitest';
 import { addAct } from '../../dev/world/acts';
 import { addBooking, loadBooking } from '../../dev/world/bookings';
 import { pay } from '../../dev/world/payments';
 import { departure } from '../../server/src/features/events/departure';
 import { followAct, followBooking, refreshLineup } from '../../server/src/features/events/lineup';
+import { requireBookingCapacity } from '../../server/src/features/events/requireBookingCapacity';
 import { noticeKindsOf, promote } from '../support/events';
 import { newWorld } from '../support/world';
 
@@ -138,4 +139,14 @@ test("a coming lineup takes an act's new stage name", async () => {
   await world.collection('entertainerProfiles').doc(nova.id).update({ stageName: 'Supernova' });
   await followAct(world, { id: nova.id, before: nova, after: { ...nova, stageName: 'Supernova' } });
   expect(await lineup()).toEqual([['Supernova', 'invitation']]);
+});
+
+test('an event at its booking limit refuses another', async () => {
+  const { world, event, book } = await setUp();
+  const booking = await book('requested');
+  await requireBookingCapacity(world, event);
+  const batch = world.db.batch();
+  for (let count = 1; count < EVENT_LIMITS.bookings; count++) batch.set(world.collection('bookings').doc(), booking);
+  await batch.commit();
+  await expect(requireBookingCapacity(world, event)).rejects.toMatchObject({ reason: 'tooManyBookings' });
 });

@@ -2,7 +2,6 @@ import { LOGINS } from '../../dev/logins';
 import { finishAtProvider } from '../../dev/world/payments';
 import { addVerified } from '../../dev/world/people';
 import { test } from '../support/browser';
-import { payAtProvider } from '../support/checkout';
 import { addGig, addPlayedGig } from '../support/money';
 import { capture } from './capture';
 
@@ -11,7 +10,7 @@ test('Checkout', async ({ world, open }) => {
   const page = await open(customer.id, `/checkout/booking/${booking.id}`);
   await page.waitForURL(/\/pay\//);
   await capture(page, 'checkout-test-provider');
-  await payAtProvider(page, 'left');
+  await page.goBack();
   await page.getByText('Waiting for your payment').waitFor();
   await capture(page, 'checkout-waiting');
   await finishAtProvider(world, `booking_${booking.id}_1`, 'failed');

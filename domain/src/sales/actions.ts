@@ -3,7 +3,7 @@ import { action, idSchema, type Actions } from '../core';
 import type { DoorTicket } from '../door/records';
 import { MAX_TICKETS_AN_ORDER } from '../tickets/selling';
 
-export const EXPORT_PAGE_SIZE = 10_000;
+const MAX_EXPORT_PAGE_SIZE = 10_000;
 
 export interface OrderTickets {
   tickets: DoorTicket[];
@@ -18,7 +18,7 @@ export const salesActions = {
   ),
   /** Returns one page, newest first. Concatenating the pages' `csv` gives the file. */
   exportOrders: action<{ csv: string; nextCursor: string | null }>()(
-    z.object({ eventId: idSchema, language: z.enum(['en', 'de']), cursor: idSchema.nullish() }),
+    z.object({ eventId: idSchema, language: z.enum(['en', 'de']), cursor: idSchema.nullish(), pageSize: z.int().min(1).max(MAX_EXPORT_PAGE_SIZE).default(MAX_EXPORT_PAGE_SIZE) }),
     30,
   ),
 } satisfies Actions;

@@ -2,11 +2,12 @@ import { CheckoutScreen } from '../../screens/payments/CheckoutScreen';
 import { EarningsScreen } from '../../screens/payments/EarningsScreen';
 import { PaymentHistoryScreen } from '../../screens/payments/PaymentHistoryScreen';
 import { ReceiptScreen } from '../../screens/payments/ReceiptScreen';
+import type { CheckoutReturn } from '../../services/payments/checkout';
 import type { Routes } from '../Routes';
 
 /** `returned` is set in the address that a provider sends people back to. */
 export type PaymentsParams = {
-  Checkout: { kind: 'booking' | 'order'; id: string; returned?: string };
+  Checkout: { kind: 'booking' | 'order'; id: string; returned?: CheckoutReturn };
   Earnings: { returned?: string } | undefined;
   PaymentHistory: undefined;
   Receipt: { paymentId: string };

@@ -17,6 +17,7 @@ import { useCheckout, type Checkout } from '../../services/payments/checkout';
 import { useOrder } from '../../services/tickets/orders';
 import { useAppNavigation, type ScreenProps } from '../navigation';
 import { HoldCountdown } from '../tickets/HoldCountdown';
+import { useReleaseOrder } from '../tickets/useReleaseOrder';
 import { BillLines } from './BillLines';
 
 /** A phase without a mark is still moving, and shows a spinner. */
@@ -66,7 +67,7 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
   const { t } = useTranslation('payments');
   const { money } = useFormat();
   const navigation = useAppNavigation();
-  const checkout = useCheckout({ kind, id }, Boolean(returned));
+  const checkout = useCheckout({ kind, id }, returned);
   const { payment, error } = checkout;
   const phase = phaseOf(checkout, Boolean(returned));
   const isBooking = kind === 'booking';
@@ -82,6 +83,14 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
   useEffect(() => {
     if (isOver) finish();
   }, [isOver]);
+
+  // Asks first, because Android also reports a dismissal while the buyer confirms in a banking app.
+  const { confirmRelease } = useReleaseOrder(id);
+  const shouldRelease = checkout.isAbandoned && order?.state === 'pending';
+  const offerRelease = useEffectEvent(() => confirmRelease(leave));
+  useEffect(() => {
+    if (shouldRelease) void offerRelease();
+  }, [shouldRelease]);
 
   const amount = payment && money(payment.amountCents, payment.currency);
   const payLabel = amount

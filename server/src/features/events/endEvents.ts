@@ -3,7 +3,7 @@ import type { Job } from '../../core/feature';
 import { find, sweepOver } from '../../core/read';
 import { schedulePromoterPayout } from '../sales/schedulePromoterPayout';
 
-function endEvent(context: Context, eventId: string): Promise<void> {
+export function endEvent(context: Context, eventId: string): Promise<void> {
   const ref = context.collection('events').doc(eventId);
   return context.db.runTransaction(async (transaction) => {
     const event = await find(ref, transaction);

@@ -1,4 +1,4 @@
-import { commonRefusal, EXPORT_PAGE_SIZE } from '@footlight/domain';
+import { commonRefusal } from '@footlight/domain';
 import type { Handler } from '../../core/feature';
 import { list } from '../../core/read';
 import { loadOwnEvent } from '../events/ownEvent';
@@ -6,7 +6,7 @@ import { formatOrdersCsv } from './ordersCsv';
 
 export const exportOrders: Handler<'sales', 'exportOrders'> = async (
   call,
-  { eventId, language, cursor },
+  { eventId, language, cursor, pageSize },
 ) => {
   const { timeZone } = await loadOwnEvent(call, eventId);
   const salesRows = call.collection('salesRows');
@@ -14,7 +14,7 @@ export const exportOrders: Handler<'sales', 'exportOrders'> = async (
     .where('promoterId', '==', call.uid)
     .where('eventId', '==', eventId)
     .orderBy('soldAt', 'desc')
-    .limit(EXPORT_PAGE_SIZE);
+    .limit(pageSize);
   if (cursor) {
     const lastRow = await salesRows.doc(cursor).get();
     if (lastRow.data()?.eventId !== eventId) throw commonRefusal('notFound');
@@ -23,6 +23,6 @@ export const exportOrders: Handler<'sales', 'exportOrders'> = async (
   const rows = await list(query);
   return {
     csv: formatOrdersCsv(rows, { timeZone, language, hasHeader: !cursor }),
-    nextCursor: rows[EXPORT_PAGE_SIZE - 1]?.id ?? null,
+    nextCursor: rows[pageSize - 1]?.id ?? null,
   };
 };

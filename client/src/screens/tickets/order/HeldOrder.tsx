@@ -2,33 +2,22 @@ import type { Order } from '@footlight/domain';
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { askToConfirm, Button, Card, Screen, Text } from '../../../components';
+import { Button, Card, Screen, Text } from '../../../components';
 import { useFormat } from '../../../locales/format';
 import { useIsOnline } from '../../../provider/online';
-import { useAction } from '../../../services/core/actions';
 import { useAppNavigation } from '../../navigation';
 import { HoldCountdown } from '../HoldCountdown';
+import { useReleaseOrder } from '../useReleaseOrder';
 import { OrderSummary } from './OrderSummary';
 
 export function HeldOrder({ order }: { order: Order }): ReactNode {
   const { t } = useTranslation('tickets');
   const navigation = useAppNavigation();
   const { money } = useFormat();
-  const release = useAction('tickets', 'releaseOrder');
-
-  async function giveUp(): Promise<boolean> {
-    const isConfirmed = await askToConfirm({
-      title: t('hold.leaveTitle'),
-      body: t('hold.leaveBody'),
-      confirmLabel: t('hold.release'),
-      cancelLabel: t('hold.keep'),
-    });
-    if (isConfirmed) release.mutate({ orderId: order.id });
-    return isConfirmed;
-  }
+  const { confirmRelease, isPending } = useReleaseOrder(order.id);
   // Offline nothing can be released, so the hold is left to run out.
   usePreventRemove(useIsOnline(), async ({ data }) => {
-    if (await giveUp()) navigation.dispatch(data.action);
+    if (await confirmRelease()) navigation.dispatch(data.action);
   });
 
   const footer = (
@@ -42,8 +31,8 @@ export function HeldOrder({ order }: { order: Order }): ReactNode {
       <Button
         look="link"
         label={t('hold.release')}
-        isBusy={release.isPending}
-        onPress={() => void giveUp()}
+        isBusy={isPending}
+        onPress={() => void confirmRelease()}
       />
     </>
   );

@@ -17,10 +17,12 @@ export function PaidOrder({ order }: { order: Order }): ReactNode {
   const navigation = useAppNavigation();
   const share = useShare();
   // Also stores the new tickets on the device, in case they are first opened offline.
-  const heldTickets = useEventTickets(order.eventId).data ?? [];
+  const heldTickets = useEventTickets(order.eventId).data?.filter(({ orderId }) => orderId === order.id) ?? [];
   const [isFresh] = useState(() => Date.now() - (order.paidAt?.getTime() ?? 0) < FRESH_FOR);
   const { eventId } = order;
-  const count = order.qty - order.refundedQty;
+  // The order's listener can fire before that of its tickets.
+  const hasTickets = heldTickets.length > 0;
+  const count = hasTickets ? heldTickets.filter(({ state }) => state === 'valid').length : order.qty - order.refundedQty;
 
   const footer = (
     <Button
@@ -44,7 +46,7 @@ export function PaidOrder({ order }: { order: Order }): ReactNode {
       ) : (
         <Notice icon="check-circle" tone="good" title={t('order.confirmed')} />
       )}
-      <SpareTickets order={order} heldTickets={heldTickets} />
+      {hasTickets && <SpareTickets order={order} heldTickets={heldTickets} />}
       <OrderSummary order={order}>
         <ListRow
           icon="export-variant"

@@ -22,7 +22,7 @@ function SendButton({ ticket }: { ticket: Ticket }): ReactNode {
 
 interface Props {
   order: Order;
-  /** The buyer's tickets. One of the order's that is missing here was claimed by someone else. */
+  /** The order's tickets that the buyer still holds. The others were claimed. */
   heldTickets: Ticket[];
 }
 
@@ -37,9 +37,7 @@ export function SpareTickets({ order, heldTickets }: Props): ReactNode {
     }))
     .slice(1)
     .filter(({ ticket }) => !ticket || !transferRefusal(ticket, now));
-  // The order's listener can fire before that of its tickets.
-  const hasTickets = heldTickets.some(({ orderId }) => orderId === order.id);
-  if (!hasTickets || rows.length === 0) return null;
+  if (rows.length === 0) return null;
   return (
     <>
       <View className="gap-0.5">
