@@ -74,7 +74,13 @@ async function addSimultaneousEvents(world, city, count) {
   const startAt = after(world.now(), 3 * DAY);
   await Promise.all(
     Array.from({ length: count }, (_, index) =>
-      addEvent(world, { id: `${promoterId}-${100 + index}`, title: `Set ${index + 1}`, promoterId, city, startAt }),
+      addEvent(world, {
+        id: `${promoterId}-${100 + index}`,
+        title: `Set ${index + 1}`,
+        promoterId,
+        city,
+        startAt,
+      }),
     ),
   );
 }

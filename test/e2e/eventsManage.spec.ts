@@ -89,7 +89,9 @@ test('restored input counts as unsaved, and discarding deletes it', async ({ wor
   await expect(page.getByLabel('Event name')).toHaveValue('Half typed');
   await button(page, /^Back$/).click();
   await button(page, 'Discard').click();
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Half typed');
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain('Half typed');
 });
 
 test('an unverified promoter who taps Publish is led to verification @check-12', async ({

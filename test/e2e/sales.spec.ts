@@ -29,7 +29,7 @@ test('a sale on another device shows within five seconds @check-08', async ({ wo
     `/events/${event.id}`,
   );
   await buyer.getByRole('button', { name: 'Buy 1 ticket' }).click();
-  await expect(promoter.getByText('0 left · 1 held')).toBeVisible();
+  await expect(promoter.getByText('0 / 1 · 1 held')).toBeVisible();
   await payAtProvider(buyer);
   // The five seconds run from the purchase, and not from the provider's own delay before it.
   await expect(buyer.getByText('You’re going!')).toBeVisible();
@@ -38,7 +38,7 @@ test('a sale on another device shows within five seconds @check-08', async ({ wo
   await expect(
     promoter.getByRole('button', { name: /Lena Fox 1 × General.*\+\$25\.00/ }),
   ).toBeVisible();
-  await expect(promoter.getByText('Sold out', { exact: true })).toBeVisible();
+  await expect(promoter.getByText('General · Sold out')).toBeVisible();
 });
 
 test('figures outlast a lost connection and catch up, break-even included', async ({

@@ -121,7 +121,10 @@ test('failing or leaving releases the seats, and a double tap holds them once', 
   await expect.poll(sold).toBe(0);
 });
 
-test("cancelling on the provider's page releases the seats and offers a retry", async ({ world, open }) => {
+test("cancelling on the provider's page releases the seats and offers a retry", async ({
+  world,
+  open,
+}) => {
   const { event, buyer, sold } = await onSale(world);
   const page = await open(buyer, `/events/${event.id}`);
   await button(page, 'Buy 1 ticket').click();
@@ -130,7 +133,10 @@ test("cancelling on the provider's page releases the seats and offers a retry", 
   expect(await sold()).toBe(0);
 });
 
-test("closing the provider's page asks, releases the seats and offers a retry", async ({ world, open }) => {
+test("closing the provider's page asks, releases the seats and offers a retry", async ({
+  world,
+  open,
+}) => {
   const { event, buyer, sold } = await onSale(world);
   const page = await open(buyer, `/events/${event.id}`);
   await button(page, 'Buy 1 ticket').click();
@@ -141,7 +147,10 @@ test("closing the provider's page asks, releases the seats and offers a retry", 
   expect(await sold()).toBe(0);
 });
 
-test('an unused ticket keeps its code while the door is open after the end', async ({ world, open }) => {
+test('an unused ticket keeps its code while the door is open after the end', async ({
+  world,
+  open,
+}) => {
   const { event, buyer } = await addSoldNight(world.at(after(world.now(), -DAY)), {
     startAt: after(world.now(), -7 * HOUR),
     endAt: after(world.now(), -HOUR),

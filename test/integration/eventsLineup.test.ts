@@ -146,7 +146,10 @@ test('an event at its booking limit refuses another', async () => {
   const booking = await book('requested');
   await requireBookingCapacity(world, event);
   const batch = world.db.batch();
-  for (let count = 1; count < EVENT_LIMITS.bookings; count++) batch.set(world.collection('bookings').doc(), booking);
+  for (let count = 1; count < EVENT_LIMITS.bookings; count++)
+    batch.set(world.collection('bookings').doc(), booking);
   await batch.commit();
-  await expect(requireBookingCapacity(world, event)).rejects.toMatchObject({ reason: 'tooManyBookings' });
+  await expect(requireBookingCapacity(world, event)).rejects.toMatchObject({
+    reason: 'tooManyBookings',
+  });
 });

@@ -128,7 +128,8 @@ test("the export's pages join into the same file as one page", async () => {
   await buyTickets(world, buyer.id, tier);
   await buyTickets(world, buyer.id, tier);
   const input = { eventId: event.id, language: 'en', pageSize: 2 };
-  const fetchPage = (cursor) => world.call(event.promoterId, 'sales', 'exportOrders', { ...input, cursor });
+  const fetchPage = (cursor) =>
+    world.call(event.promoterId, 'sales', 'exportOrders', { ...input, cursor });
 
   const firstPage = await fetchPage(null);
   const lastPage = await fetchPage(firstPage.nextCursor);

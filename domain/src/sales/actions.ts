@@ -18,7 +18,12 @@ export const salesActions = {
   ),
   /** Returns one page, newest first. Concatenating the pages' `csv` gives the file. */
   exportOrders: action<{ csv: string; nextCursor: string | null }>()(
-    z.object({ eventId: idSchema, language: z.enum(['en', 'de']), cursor: idSchema.nullish(), pageSize: z.int().min(1).max(MAX_EXPORT_PAGE_SIZE).default(MAX_EXPORT_PAGE_SIZE) }),
+    z.object({
+      eventId: idSchema,
+      language: z.enum(['en', 'de']),
+      cursor: idSchema.nullish(),
+      pageSize: z.int().min(1).max(MAX_EXPORT_PAGE_SIZE).default(MAX_EXPORT_PAGE_SIZE),
+    }),
     30,
   ),
 } satisfies Actions;

@@ -4,7 +4,11 @@ type Address = Pick<EventCopy, 'address' | 'cityName'>;
 
 // Each URL opens its app where that is installed, and its website elsewhere.
 export const MAP_APPS = [
-  { name: 'Google Maps', icon: 'google-maps', urlPrefix: 'https://www.google.com/maps/dir/?api=1&destination=' },
+  {
+    name: 'Google Maps',
+    icon: 'google-maps',
+    urlPrefix: 'https://www.google.com/maps/dir/?api=1&destination=',
+  },
   { name: 'Apple Maps', icon: 'apple', urlPrefix: 'https://maps.apple.com/?daddr=' },
 ] as const;
 

@@ -1,4 +1,4 @@
-import { hasDoorWork, type LiveEvent } from '@footlight/domain';
+import { eventPhase, hasDoorWork, type LiveEvent } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -9,6 +9,7 @@ import { combineLive } from '../../services/core/combineLive';
 import { useAttendance } from '../../services/door/attendance';
 import { useEventTiers, useOwnEvent } from '../../services/events/events';
 import { useEventSales } from '../../services/sales/figures';
+import { ShareEventButton } from '../events/ShareEventButton';
 import { useAppNavigation, type ScreenProps } from '../navigation';
 import { AttendanceView } from './attendance/AttendanceView';
 import { SalesView } from './figures/SalesView';
@@ -31,8 +32,9 @@ function EventFigures({
   const tiers = useEventTiers(event.id);
   const sales = useEventSales(event.id);
   const attendance = useAttendance(event.id);
-  const canScan = hasDoorWork(event, useNow());
-  const scanButton = canScan && (
+  const now = useNow();
+  const isAwaitingFirstSale = eventPhase(event, now) === 'onSale' && sales.data === null;
+  const scanButton = hasDoorWork(event, now) && (
     <Button
       icon="qrcode-scan"
       label={t('door:scanTickets')}
@@ -40,13 +42,15 @@ function EventFigures({
     />
   );
 
+  const viewAction = view === 'orders' ? sales.data && <ExportButton event={event} /> : scanButton;
+
   return (
     <Screen
       scrolls={false}
       title={event.title}
       offlineText={t('offline')}
       actions={<LiveMark source={view === 'attendance' ? attendance : sales} />}
-      footer={view === 'orders' ? sales.data && <ExportButton event={event} /> : scanButton}
+      footer={isAwaitingFirstSale ? <ShareEventButton event={event} /> : viewAction}
     >
       <View className="px-4 pb-3 pt-1">
         <Segments

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Pill, Tappable, Text } from '../../components';
+import { PHASE_LOOKS } from '../events/EventStatusPill';
 import { useAppNavigation } from '../navigation';
 import { EventStub } from './EventStub';
 import { SPENT_LOOKS, spentAs } from './spentAs';
@@ -16,7 +17,7 @@ function Standing({ bundle: { event, tickets }, now }: Props): ReactNode {
   const { t } = useTranslation('tickets');
   const spent = spentAs(tickets.find(({ checkedInAt }) => checkedInAt) ?? tickets[0], now);
   if (spent) return <Pill {...SPENT_LOOKS[spent]} label={t(`states.${spent}`)} />;
-  if (event.startAt <= now) return <Pill tone="good" label={t('mine.onNow')} />;
+  if (event.startAt <= now) return <Pill {...PHASE_LOOKS.running} label={t('mine.onNow')} />;
   const dayOf = (instant: Date): number => Date.parse(dayIn(instant, event.timeZone)) / DAY;
   const count = dayOf(event.startAt) - dayOf(now);
   return count === 0 ? (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Button, EmptyState, Fact, Loaded, Screen, Skeleton, Text } from '../../components';
 import { useAction, useAnswer } from '../../services/core/actions';
+import { formatAddress } from '../events/directions';
 import { useAppNavigation, type ScreenProps } from '../navigation';
 import { EventStub } from './EventStub';
 
@@ -56,7 +57,7 @@ export function ClaimTicketScreen({ route }: ScreenProps<'ClaimTicket'>): ReactN
             </View>
             <EventStub event={event}>
               <Fact icon="ticket-confirmation" text={`1 × ${tierName}`} />
-              <Fact icon="map-marker" text={`${event.address}, ${event.cityName}`} />
+              <Fact icon="map-marker" text={formatAddress(event)} />
             </EventStub>
           </>
         )}

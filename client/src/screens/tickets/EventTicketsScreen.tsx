@@ -57,7 +57,7 @@ function Wallet({ tickets }: Pick<TicketBundle, 'tickets'>): ReactNode {
           />
         </View>
       )}
-      <TicketActions key={ticket.id} ticket={ticket} />
+      <TicketActions ticket={ticket} />
     </>
   );
 }

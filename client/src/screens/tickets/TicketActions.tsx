@@ -24,6 +24,7 @@ export function TicketActions({ ticket }: { ticket: Ticket }): ReactNode {
   const hasReceipt = isBuyer && ticket.priceCents > 0;
   const paymentId = useOrder(hasReceipt ? orderId : null).data?.paymentId;
   const canSend = !transferRefusal(ticket, now);
+  const sendLabelKey = ticket.isGuest && isBuyer ? 'send.toGuest' : 'send.action';
   const isOffered = ticket.claimToken !== null;
 
   const renderSpinner = ({ isPending }: { isPending: boolean }): ReactNode =>
@@ -34,7 +35,7 @@ export function TicketActions({ ticket }: { ticket: Ticket }): ReactNode {
       {canSend && (
         <ListRow
           icon="send"
-          title={t(isOffered ? 'send.again' : 'send.action')}
+          title={t(isOffered ? 'send.again' : sendLabelKey)}
           subtitle={t('send.explained')}
           trailing={renderSpinner(send)}
           onPress={send.mutate}

@@ -40,9 +40,14 @@ export function useCheckout(purchase: Purchase, returned?: CheckoutReturn): Chec
       await queries.cancelQueries({ queryKey });
       queries.setQueryData(queryKey, payment);
       if (payment.state !== 'pending' || hasLeft.current) return null;
-      const result = await checkout.visitProvider(payment.url, returnUrl, createReturnUrl(purchase, 'dismissed'));
+      const result = await checkout.visitProvider(
+        payment.url,
+        returnUrl,
+        createReturnUrl(purchase, 'dismissed'),
+      );
       // The payer may have paid and then closed the page before its redirect.
-      if (result === 'dismissed') queries.setQueryData(queryKey, await call('payments', 'getStatus', purchase));
+      if (result === 'dismissed')
+        queries.setQueryData(queryKey, await call('payments', 'getStatus', purchase));
       return result;
     },
     { showsOwnError: true },

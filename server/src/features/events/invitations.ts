@@ -37,7 +37,7 @@ export function copyForInvitation(event: LiveEvent): Pick<LineupInvitation, Copi
   return { promoterName, title, posterKey, startAt, endAt, timeZone, place: eventPlace(event) };
 }
 
-export function tellAct(
+export function notifyAct(
   context: Context,
   transaction: Transaction,
   actId: string,
@@ -46,7 +46,9 @@ export function tellAct(
 ): void {
   const { title, startAt, timeZone } = event;
   const details: Details = { title, startAt, timeZone, place: eventPlace(event) };
-  notify(context, transaction, { userId: actId, kind, path: '/invitations', details });
+  const needsAnswer = kind === 'lineupInvited' || kind === 'lineupMoved';
+  const path = needsAnswer ? '/invitations' : `/events/${event.id}`;
+  notify(context, transaction, { userId: actId, kind, path, details });
 }
 
 /** An act agreed to one date and place, so a move asks again. Returns the invitations as written. */
@@ -62,7 +64,7 @@ export function updateInvitations(
     const state = asksAgain ? 'invited' : before.state;
     const invitation = { ...before, ...copyForInvitation(event), state };
     transaction.set(invitationRef(context, event.id, before.entertainerId), invitation);
-    if (asksAgain) tellAct(context, transaction, before.entertainerId, 'lineupMoved', event);
+    if (asksAgain) notifyAct(context, transaction, before.entertainerId, 'lineupMoved', event);
     return invitation;
   });
 }
@@ -77,5 +79,5 @@ export function callOffLineup(
     transaction.delete(invitationRef(context, event.id, entertainerId));
   if (isEventClosed(event, context.now())) return;
   for (const actId of event.lineupIds)
-    tellAct(context, transaction, actId, 'lineupCalledOff', event);
+    notifyAct(context, transaction, actId, 'lineupCalledOff', event);
 }

@@ -2,7 +2,7 @@ import { commonRefusal, EVENT_LIMITS, eventsRefusal } from '@footlight/domain';
 import type { Handler } from '../../core/feature';
 import { requireRole } from '../../core/guards';
 import { find } from '../../core/read';
-import { copyForInvitation, invitationRef, invitationsTo, tellAct } from './invitations';
+import { copyForInvitation, invitationRef, invitationsTo, notifyAct } from './invitations';
 import { loadEditableEvent } from './ownEvent';
 
 export const inviteAct: Handler<'events', 'invite'> = async (call, { eventId, actId }) => {
@@ -35,6 +35,6 @@ export const inviteAct: Handler<'events', 'invite'> = async (call, { eventId, ac
       state: 'invited',
       createdAt: call.now(),
     });
-    tellAct(call, transaction, actId, 'lineupInvited', event);
+    notifyAct(call, transaction, actId, 'lineupInvited', event);
   });
 };

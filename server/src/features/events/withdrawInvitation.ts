@@ -1,6 +1,6 @@
 import type { Handler } from '../../core/feature';
 import { requireRole } from '../../core/guards';
-import { invitationRef, tellAct } from './invitations';
+import { invitationRef, notifyAct } from './invitations';
 import { lineupFrom, readLineupSources } from './lineup';
 import { loadEditableEvent } from './ownEvent';
 
@@ -17,6 +17,6 @@ export const withdrawInvitation: Handler<'events', 'withdrawInvitation'> = async
     transaction.delete(invitationRef(call, eventId, actId));
     transaction.update(call.collection('events').doc(eventId), next);
     if (event.lineupIds.includes(actId) && !next.lineupIds.includes(actId))
-      tellAct(call, transaction, actId, 'lineupWithdrawn', event);
+      notifyAct(call, transaction, actId, 'lineupWithdrawn', event);
   });
 };

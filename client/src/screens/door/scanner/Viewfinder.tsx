@@ -22,7 +22,7 @@ export function Viewfinder({ camera, isPaused, isTorchOn, onCode }: Props): Reac
   const isFocused = useIsFocused();
   const [isFresh] = useState(createFreshCodeFilter);
   // The result and the count stay in view on a short phone.
-  const height = Math.min(370, Math.max(170, useWindowDimensions().height - 490));
+  const height = Math.min(370, Math.max(170, useWindowDimensions().height - 506));
   const read = ({ data }: { data: string }): void => {
     if (isFresh(data, Date.now())) onCode(data.slice(0, DOOR_LIMITS.codeLength));
   };

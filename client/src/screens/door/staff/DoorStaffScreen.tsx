@@ -51,7 +51,7 @@ function DoorStaff({ event }: { event: LiveEvent }): ReactNode {
   return (
     <Screen title={t('staff.titleAt', { title })}>
       <Notice icon="shield-account" text={t('staff.explains')} />
-      <InviteForm eventId={eventId} onInvited={shareInvite} />
+      <InviteForm event={event} onInvited={shareInvite} />
       {invites.length > 0 && (
         <ListGroup title={t('staff.invited')}>
           {invites.map((invite) => (

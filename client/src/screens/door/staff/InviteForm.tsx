@@ -1,18 +1,20 @@
-import { doorInviteSchema } from '@footlight/domain';
+import { doorInviteSchema, hasDoorWork, type LiveEvent } from '@footlight/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, FormText } from '../../../components';
+import { useNow } from '../../../provider/now';
 import { useAction } from '../../../services/core/actions';
 
 interface Props {
-  eventId: string;
+  event: LiveEvent;
   onInvited(token: string): void;
 }
 
-export function InviteForm({ eventId, onInvited }: Props): ReactNode {
+export function InviteForm({ event, onInvited }: Props): ReactNode {
   const { t } = useTranslation('door');
+  const isDoorOpen = hasDoorWork(event, useNow());
   const invite = useAction('door', 'invite');
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(doorInviteSchema),
@@ -22,7 +24,9 @@ export function InviteForm({ eventId, onInvited }: Props): ReactNode {
     reset();
     onInvited(token);
   };
-  const submit = handleSubmit(({ label }) => invite.mutate({ eventId, label }, { onSuccess }));
+  const submit = handleSubmit(({ label }) =>
+    invite.mutate({ eventId: event.id, label }, { onSuccess }),
+  );
   return (
     <Card>
       <FormText
@@ -37,6 +41,7 @@ export function InviteForm({ eventId, onInvited }: Props): ReactNode {
         needsNetwork
         icon="link-variant"
         label={t('staff.invite')}
+        disabled={!isDoorOpen && t('errors.notOpen')}
         isBusy={invite.isPending}
         onPress={submit}
       />

@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components';
 import { useAppNavigation } from '../../navigation';
-import { useShare } from '../../useShare';
 import { listIncompleteSteps } from '../editor/steps';
+import { ShareEventButton } from '../ShareEventButton';
 
 export function MainAction({ event, now }: { event: LiveEvent; now: Date }): ReactNode {
   const { t } = useTranslation('events');
   const navigation = useAppNavigation();
-  const share = useShare();
   const eventId = event.id;
   switch (eventPhase(event, now)) {
     case 'draft': {
@@ -34,12 +33,6 @@ export function MainAction({ event, now }: { event: LiveEvent; now: Date }): Rea
         />
       );
     default:
-      return (
-        <Button
-          icon="export-variant"
-          label={t('share')}
-          onPress={() => void share(event.title, `/events/${eventId}`)}
-        />
-      );
+      return <ShareEventButton event={event} />;
   }
 }

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { askToConfirm, ListGroup, ListRow, toast } from '../../../components';
 import { useAction, useAnswer, useCall, useWrite } from '../../../services/core/actions';
+import { useEventSales } from '../../../services/sales/figures';
 import { useAppNavigation } from '../../navigation';
 import { CancelSheet } from './CancelSheet';
 
@@ -21,7 +22,15 @@ export function ManageRows({
   const isDraft = event.status === 'draft';
   const [isCancelling, setIsCancelling] = useState(false);
   const [requestKey, setRequestKey] = useState(randomUUID);
-  const stakes = useAnswer('events', 'previewCancellation', { eventId }, { enabled: !isDraft });
+  // The preview isn't live, so the sales listener hides Delete when the first order arrives.
+  const hasNoSales = useEventSales(eventId).data === null;
+  const preview = useAnswer(
+    'events',
+    'previewCancellation',
+    { eventId },
+    { enabled: !isDraft && hasNoSales },
+  );
+  const canDelete = isDraft || (hasNoSales && preview.data?.canDelete);
   const duplicate = useAction('events', 'duplicate');
   // The event's listener unmounts these rows before the answer arrives, so the write itself leaves.
   const remove = useWrite(async () => {
@@ -57,7 +66,7 @@ export function ManageRows({
             onPress={() => setIsCancelling(true)}
           />
         )}
-        {(isDraft || stakes.data?.canDelete) && (
+        {canDelete && (
           <ListRow
             icon="trash-can-outline"
             tone="accent-ink"

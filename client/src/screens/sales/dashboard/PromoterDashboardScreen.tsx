@@ -103,9 +103,11 @@ export function PromoterDashboardScreen(): ReactNode {
       >
         {(list) => (
           <>
-            <Loaded source={sales} skeleton={<Skeleton heights={[230]} />}>
-              {(figures) => <TotalsCard sales={figures} />}
-            </Loaded>
+            {list.some(({ status }) => status !== 'draft') && (
+              <Loaded source={sales} skeleton={<Skeleton heights={[230]} />}>
+                {(figures) => <TotalsCard sales={figures} />}
+              </Loaded>
+            )}
             <EventGroups events={list} sales={sales.data} />
             {events.hasMore && (
               <Button look="quiet" label={t('common:showMore')} onPress={events.loadMore} />

@@ -12,8 +12,7 @@ import {
 import { max } from 'date-fns/max';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, Chip, Text } from '../../../components';
+import { Button, Card, Text } from '../../../components';
 import { BarChart } from '../../../components/chart/BarChart';
 import { useFormat } from '../../../locales/format';
 import { useNow } from '../../../provider/now';
@@ -27,14 +26,13 @@ export interface SalesProps {
   sales: EventSales | null;
 }
 
-const GRAINS = ['day', 'hour'] as const;
-
 export function RevenueCard({ event, tiers, sales }: SalesProps): ReactNode {
   const { t } = useTranslation('sales');
   const { money, price, number } = useFormat();
   const { currency, timeZone } = event;
   const bars = useSalesBars(currency);
-  const [grain, setGrain] = useState<(typeof GRAINS)[number]>('day');
+  const [barInterval, setBarInterval] = useState<'day' | 'hour'>('day');
+  const otherInterval = barInterval === 'day' ? 'hour' : 'day';
   const now = useNow();
   const isClosed = isEventClosed(event, now);
   const lastSaleAt = sales?.lastSaleAt ?? now;
@@ -63,28 +61,24 @@ export function RevenueCard({ event, tiers, sales }: SalesProps): ReactNode {
       {sales?.days ? (
         <>
           <BarChart
-            label={t(`chart.${grain}`)}
+            label={t(`chart.${barInterval}`)}
             formatValue={number}
             height={88}
             bars={
-              grain === 'day'
+              barInterval === 'day'
                 ? salesByDay([sales.days], dayIn(until, timeZone)).map(bars.ofDays)
                 : salesByHour(minutes ?? {}, until, timeZone).map((hour) =>
                     bars.ofHour(hour, timeZone),
                   )
             }
           />
-          <View className="-my-1.5 flex-row justify-center">
-            {GRAINS.map((each) => (
-              <Chip
-                key={each}
-                label={t(`by.${each}`)}
-                isSelected={each === grain}
-                disabled={!minutes && each === 'hour'}
-                onPress={() => setGrain(each)}
-              />
-            ))}
-          </View>
+          <Button
+            look="link"
+            className="absolute right-0 top-0"
+            label={t(`by.${otherInterval}`)}
+            disabled={!minutes && otherInterval === 'hour'}
+            onPress={() => setBarInterval(otherInterval)}
+          />
         </>
       ) : (
         <Text tone="muted">{isClosed ? t('noSales') : t('noSalesYet')}</Text>

@@ -14,17 +14,18 @@ export function TiersCard({ event, tiers, sales }: SalesProps): ReactNode {
     <Card style={{ gap: 16 }}>
       {tiers.map((tier) => {
         const { sold, guests, held, left, netCents, isSoldOut } = tierStanding(tier, sales);
-        const notes = [
-          isSoldOut ? t('tier.soldOut') : t('tier.left', { number: number(left) }),
+        const status = isSoldOut ? t('tier.soldOut') : t('tier.left', { number: number(left) });
+        const figures = [
+          `${number(sold)} / ${number(tier.quantity)}`,
           held > 0 && t('tier.held', { number: number(held) }),
-          guests > 0 && t('tier.guests', { count: guests }),
+          price(netCents, event.currency),
         ];
         return (
           <MeterRow
             key={tier.id}
-            title={tier.name}
-            detail={`${number(sold)} / ${number(tier.quantity)} · ${price(netCents, event.currency)}`}
-            note={notes.filter(Boolean).join(' · ')}
+            title={`${tier.name} · ${status}`}
+            detail={figures.filter(Boolean).join(' · ')}
+            note={guests > 0 ? t('tier.guests', { count: guests }) : undefined}
             share={(sold + guests) / tier.quantity}
             heldShare={held / tier.quantity}
           />

@@ -17,12 +17,15 @@ export function PaidOrder({ order }: { order: Order }): ReactNode {
   const navigation = useAppNavigation();
   const share = useShare();
   // Also stores the new tickets on the device, in case they are first opened offline.
-  const heldTickets = useEventTickets(order.eventId).data?.filter(({ orderId }) => orderId === order.id) ?? [];
+  const heldTickets =
+    useEventTickets(order.eventId).data?.filter(({ orderId }) => orderId === order.id) ?? [];
   const [isFresh] = useState(() => Date.now() - (order.paidAt?.getTime() ?? 0) < FRESH_FOR);
   const { eventId } = order;
   // The order's listener can fire before that of its tickets.
   const hasTickets = heldTickets.length > 0;
-  const count = hasTickets ? heldTickets.filter(({ state }) => state === 'valid').length : order.qty - order.refundedQty;
+  const count = hasTickets
+    ? heldTickets.filter(({ state }) => state === 'valid').length
+    : order.qty - order.refundedQty;
 
   const footer = (
     <Button
