@@ -237,7 +237,7 @@ const MENUS = {
   Entertainer: [
     'Studio home',
     'Requests',
-    'Act profile',
+    'Name and bio',
     'Photos and videos',
     'Services and rates',
     'Availability',

@@ -1,6 +1,7 @@
 import { after, DAY, HOUR } from '@footlight/domain';
 import { addAct } from '../../dev/world/acts';
 import { addBooking } from '../../dev/world/bookings';
+import { say } from '../../dev/world/chats';
 import { addPerson, addVerified } from '../../dev/world/people';
 import { expect, test } from '../support/browser';
 
@@ -93,3 +94,39 @@ test(
     await expect(ivo.getByText('This chat is closed.')).toBeVisible();
   },
 );
+
+test('a chat with a deleted account keeps its own messages and takes no more', async ({
+  world,
+  open,
+}) => {
+  const [member, act] = await Promise.all([
+    addPerson(world),
+    addAct(world, { stageName: 'Left Behind', categories: ['mc'] }),
+  ]);
+  const { conversationId } = await world.call(member.id, 'chat', 'open', { actId: act.id });
+  await say(world, member.id, conversationId, 'What do you charge?');
+  await say(world, act.id, conversationId, 'My rate is on my profile.');
+  await world.call(member.id, 'account', 'delete', {});
+
+  const page = await open(act.id, '/inbox');
+  await page.getByRole('button', { name: /^Former user/ }).click();
+  await expect(button(page, 'My rate is on my profile.')).toBeVisible();
+  await expect(page.getByText('This person deleted their account')).toBeVisible();
+  await expect(page.getByText('What do you charge?')).toBeHidden();
+  await expect(composer(page)).toBeHidden();
+});
+
+test("a chat with an act leads to the act's profile", async ({ world, open }) => {
+  const [member, act] = await Promise.all([
+    addPerson(world),
+    addAct(world, { stageName: 'Next Step', categories: ['mc'] }),
+  ]);
+  const page = await open(member.id, `/new-chat?actId=${act.id}`);
+  await button(page, 'View profile and book').click();
+  await expect(page).toHaveURL(`/acts/${act.id}`);
+});
+
+test('a chat link whose id contains a slash shows an error', async ({ world, open }) => {
+  const page = await open((await addPerson(world)).id, '/chats/one%2Ftwo');
+  await expect(page.getByText("You don't have access to this.")).toBeVisible();
+});

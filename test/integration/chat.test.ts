@@ -77,6 +77,17 @@ test('a repeated message is stored once, and unread messages make one notificati
   ]);
 });
 
+test('a message after the chat was read renews its one notification', async () => {
+  const { world, sam, act, id } = await newChat();
+  await say(world, sam.id, id, 'Hi');
+  await world.call(act.id, 'chat', 'markRead', { conversationId: id });
+  world.advance(MINUTE);
+  await say(world, sam.id, id, 'One more thing');
+  expect(await list(world.collection('notifications'))).toMatchObject([
+    { userId: act.id, readAt: null, createdAt: world.now() },
+  ]);
+});
+
 test('refuses an empty message, a long one and another person’s photo', async () => {
   const { world, sam, act, id } = await newChat();
   await expect(say(world, sam.id, id, '  \n')).rejects.toMatchObject({ reason: 'emptyMessage' });

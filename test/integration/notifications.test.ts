@@ -46,6 +46,15 @@ test("a push is in the person's language, and goes once though the trigger fires
   ]);
 });
 
+test('a notification that was read before its trigger ran is not pushed', async () => {
+  const { id } = await addPerson(world);
+  await register(id, 'phone');
+  const notification = await tell(id);
+  await world.call(id, 'notifications', 'markAllRead', {});
+  await deliver(notification);
+  expect(pushedTokens()).toEqual([]);
+});
+
 test('a muted topic is listed but not pushed', async () => {
   const { id } = await addPerson(world, { mutedTopics: ['messages'] });
   await register(id, 'phone');

@@ -23,8 +23,11 @@ test('chat and support', async ({ open }) => {
 
 test('the support desk', async ({ open }) => {
   const page = await open(LOGINS.admin.id, '/support-inbox');
-  await page.getByRole('button', { name: /Juno Vale/ }).click();
+  const juno = page.getByRole('button', { name: /Juno Vale/ });
+  await expect(juno).toBeVisible();
   await capture(page, 'support-inbox');
+  await juno.click();
+  await capture(page, 'support-inbox-chat');
   await page.setViewportSize({ width: 1280, height: 800 });
   for (const [section, text] of [
     ['overview', 'Overview'],

@@ -42,6 +42,8 @@ export interface SupportLink {
   kind: 'booking' | 'order';
   id: string;
   title: string;
+  /** Whether it was paid for when the message was sent. */
+  isPaid: boolean;
 }
 
 export interface Message {

@@ -13,8 +13,6 @@ export interface ConsoleSection {
   name: CaseQueueName | 'overview' | 'lookUp' | 'audit';
   icon: IconName;
   Body: ComponentType<SectionProps>;
-  title?(): string;
-  useWaiting?(): number;
 }
 
 export interface QueueSection extends ConsoleSection {

@@ -3,27 +3,28 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Loaded, Skeleton, Tappable, Text } from '../../components';
+import { IconBadge } from '../../components/text/IconBadge';
 import { useFormat } from '../../locales/format';
 import { useQueueCounts } from '../../services/admin/queues';
 import { useAppNavigation } from '../navigation';
 import { ConsolePage } from './ConsolePage';
 import type { QueueSection } from './ConsoleSection';
 import { QUEUE_SECTIONS } from './queueSections';
+import { useIsDesk } from './useIsDesk';
 
 function QueueTile({ section, count }: { section: QueueSection; count: number }): ReactNode {
   const { t } = useTranslation('admin');
   const format = useFormat();
+  const isDesk = useIsDesk();
   const navigation = useAppNavigation();
   return (
     <Tappable
-      className="min-w-[240px] grow basis-[30%]"
+      className={`p-1.5 ${isDesk ? 'w-1/3' : 'w-full'}`}
       onPress={() => navigation.setParams({ section: section.name, id: undefined })}
     >
       <Card className="grow">
         <View className="flex-row items-center gap-3">
-          <View className="h-11 w-11 items-center justify-center rounded-full bg-tint">
-            <Icon name={section.icon} tone="ink" />
-          </View>
+          <IconBadge name={section.icon} />
           <Text variant="card" className="flex-1">
             {t(`sections.${section.name}`)}
           </Text>
@@ -49,7 +50,7 @@ export function Overview(): ReactNode {
     <ConsolePage>
       <Loaded source={queueCounts} skeleton={<Skeleton heights={[176, 176]} />}>
         {(counts) => (
-          <View className="flex-row flex-wrap gap-3">
+          <View className="-m-1.5 flex-row flex-wrap">
             {QUEUE_SECTIONS.map((section) => (
               <QueueTile key={section.name} section={section} count={counts[section.name]} />
             ))}

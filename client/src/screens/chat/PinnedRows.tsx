@@ -1,20 +1,24 @@
-import type { ChatPartner } from '@footlight/domain';
+import { bookingStateAt, type ChatPartner } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, ListGroup, ListRow } from '../../components';
 import { useFormat } from '../../locales/format';
-import { usePinnedBooking } from '../../services/chat/conversations';
+import { useNow } from '../../provider/now';
+import { useBooking } from '../../services/bookings/bookings';
+import { BookingStatePill } from '../bookings/BookingStatePill';
 import { useAppNavigation } from '../navigation';
 
 export function PinnedBooking({ bookingId }: { bookingId: string }): ReactNode {
-  const booking = usePinnedBooking(bookingId);
+  const booking = useBooking(bookingId).data;
+  const now = useNow();
   const format = useFormat();
   const navigation = useAppNavigation();
   if (!booking) return null;
   return (
     <ListGroup>
       <ListRow
-        icon="pin"
+        leading={<Avatar name={booking.stageName} mediaKey={booking.actThumbKey} size={40} />}
+        trailing={<BookingStatePill state={bookingStateAt(booking, now)} />}
         title={booking.serviceTitle}
         subtitle={format.dateTime(booking.startAt, booking.timeZone)}
         onPress={() => navigation.navigate('BookingDetail', { bookingId })}
@@ -29,7 +33,7 @@ export function PinnedAct({ act }: { act: ChatPartner }): ReactNode {
   return (
     <ListGroup>
       <ListRow
-        leading={<Avatar name={act.name} mediaKey={act.pictureKey} size={32} />}
+        leading={<Avatar name={act.name} mediaKey={act.pictureKey} size={40} />}
         title={t('viewAct')}
         onPress={() => navigation.navigate('ActProfile', { actId: act.id })}
       />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Tappable, Text, useTimeWords } from '../../components';
+import { IconBadge } from '../../components/text/IconBadge';
 import { useFormat } from '../../locales/format';
 import { useLanguage } from '../../services/account/language';
 import { TOPIC_ICONS } from './topicIcons';
@@ -22,9 +23,7 @@ export function NotificationCard({ notification, now, onPress }: Props): ReactNo
   return (
     <Tappable onPress={onPress}>
       <Card className="flex-row">
-        <View className="h-11 w-11 items-center justify-center rounded-full bg-tint">
-          <Icon name={TOPIC_ICONS[words.topic]} tone={isNew ? 'accent-ink' : 'muted'} />
-        </View>
+        <IconBadge name={TOPIC_ICONS[words.topic]} tone={isNew ? 'accent-ink' : 'muted'} />
         <View className="flex-1 gap-0.5">
           <Text variant="strong">{words.title}</Text>
           <Text tone={isNew ? 'ink' : 'muted'}>{words.body}</Text>

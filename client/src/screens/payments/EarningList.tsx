@@ -2,58 +2,11 @@ import type { Earning } from '@footlight/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  AmountRow,
-  Button,
-  Card,
-  Divider,
-  Icon,
-  ListGroup,
-  Sheet,
-  Tappable,
-  Text,
-} from '../../components';
+import { Icon, ListGroup, Tappable, Text } from '../../components';
 import { useFormat } from '../../locales/format';
 import { useAppNavigation } from '../navigation';
 import { EARNING_LOOKS } from './earningLooks';
-import { EarningStatus } from './EarningStatus';
-
-function EarningSheet({ earning, onClose }: { earning: Earning; onClose(): void }): ReactNode {
-  const { t } = useTranslation('payments');
-  const { money, dateTime } = useFormat();
-  const { navigate } = useAppNavigation();
-  const { source, amountCents, commissionCents, currency } = earning;
-  const open = (): void => {
-    onClose();
-    if (source.kind === 'booking') navigate('BookingDetail', { bookingId: source.id });
-    else navigate('Sales', { eventId: source.id });
-  };
-  return (
-    <Sheet
-      isOpen
-      title={earning.title}
-      onClose={onClose}
-      footer={<Button look="quiet" label={t(`open.${source.kind}`)} onPress={open} />}
-    >
-      <Text tone="muted">{dateTime(earning.startAt, earning.timeZone)}</Text>
-      <Card>
-        <AmountRow
-          label={t(`payout.gross.${source.kind}`)}
-          amount={money(amountCents + commissionCents, currency)}
-        />
-        <AmountRow
-          label={t('payout.commission')}
-          amount={
-            commissionCents > 0 ? money(-commissionCents, currency) : t('payout.noCommission')
-          }
-        />
-        <Divider />
-        <AmountRow isTotal label={t('payout.title')} amount={money(amountCents, currency)} />
-      </Card>
-      <EarningStatus earning={earning} />
-    </Sheet>
-  );
-}
+import { EarningSheet } from './EarningSheet';
 
 function EarningRow({ earning, onPress }: { earning: Earning; onPress(): void }): ReactNode {
   const { t } = useTranslation('payments');

@@ -12,17 +12,22 @@ export function EarningsSummary({ pending, months }: Earnings): ReactNode {
   const { t } = useTranslation('payments');
   const { money, price, day } = useFormat();
   const { currency } = useRuntime().settings;
-  const upcoming = sumAmounts(pending.filter(({ status }) => status === 'upcoming'));
-  const sent = sumAmounts(months);
+  const upcomingCents = sumAmounts(pending.filter(({ status }) => status === 'upcoming'));
+  const owedCents = sumAmounts(pending) - upcomingCents;
+  const sentCents = sumAmounts(months);
+  const headline =
+    sentCents > 0
+      ? { label: t('earnings.paidOut', { months: CHART_MONTHS }), amountCents: sentCents }
+      : { label: t('earnings.toCome'), amountCents: owedCents + upcomingCents };
   return (
     <Card>
       <View>
-        <Text variant="caption">{t('earnings.paidOut', { months: CHART_MONTHS })}</Text>
+        <Text variant="caption">{headline.label}</Text>
         <Text variant="hero" tabular>
-          {money(sent, currency)}
+          {money(headline.amountCents, currency)}
         </Text>
       </View>
-      {sent > 0 && (
+      {sentCents > 0 && (
         <BarChart
           label={t('earnings.chart')}
           formatValue={(cents) => price(cents, currency)}
@@ -35,12 +40,9 @@ export function EarningsSummary({ pending, months }: Earnings): ReactNode {
         />
       )}
       <Divider />
-      <AmountRow
-        label={t('earnings.owed')}
-        amount={money(sumAmounts(pending) - upcoming, currency)}
-      />
-      {upcoming > 0 && (
-        <AmountRow label={t('earnings.expected')} amount={money(upcoming, currency)} />
+      <AmountRow label={t('earnings.owed')} amount={money(owedCents, currency)} />
+      {upcomingCents > 0 && (
+        <AmountRow label={t('earnings.expected')} amount={money(upcomingCents, currency)} />
       )}
     </Card>
   );

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import {
   Card,
   EmptyState,
-  Icon,
   Loaded,
   LongList,
   Pill,
@@ -14,6 +13,7 @@ import {
   Tappable,
   Text,
 } from '../../components';
+import { IconBadge } from '../../components/text/IconBadge';
 import { useFormat } from '../../locales/format';
 import { usePaymentHistory } from '../../services/payments/history';
 import { useAppNavigation } from '../navigation';
@@ -28,12 +28,9 @@ function PaymentRow({ payment }: { payment: Payment }): ReactNode {
   return (
     <Tappable onPress={() => navigation.navigate('Receipt', { paymentId: id })}>
       <Card className="flex-row">
-        <View className="h-11 w-11 items-center justify-center rounded-full bg-tint">
-          <Icon
-            name={purchase.kind === 'booking' ? 'microphone-variant' : 'ticket-confirmation'}
-            tone="ink"
-          />
-        </View>
+        <IconBadge
+          name={purchase.kind === 'booking' ? 'microphone-variant' : 'ticket-confirmation'}
+        />
         <View className="flex-1 gap-1">
           <View className="flex-row gap-3">
             <Text variant="strong" className="flex-1">

@@ -14,7 +14,6 @@ import { z } from 'zod';
 import {
   Button,
   ErrorNotice,
-  Loaded,
   Meter,
   Notice,
   Screen,
@@ -22,6 +21,7 @@ import {
   Text,
   useLeaveGuard,
 } from '../../components';
+import { LoadedScreen } from '../../components/layout/LoadedScreen';
 import type { LocalFile } from '../../ports';
 import { useAccount } from '../../provider/account';
 import { useSendIdentity, type Identity } from '../../services/verification/sendIdentity';
@@ -43,7 +43,7 @@ function IdentityForm({
   const send = useSendIdentity();
   const [step, setStep] = useState<Step>('legalName');
   const dob = birthDateSchema.refine((day) => isOfAge(day, dayIn(new Date(), zone)));
-  const { control, trigger, handleSubmit, formState } = useForm<Identity>({
+  const { control, trigger, getValues, handleSubmit, formState } = useForm<Identity>({
     resolver: zodResolver(
       z.object({ legalName: legalNameSchema, dob, idImage: photo, selfie: photo }),
     ),
@@ -53,9 +53,11 @@ function IdentityForm({
 
   const index = STEPS.indexOf(step);
   const previous = STEPS[index - 1];
-  const next = async (): Promise<void> => {
-    if (step === 'review') await handleSubmit((identity) => send.mutate(identity))();
-    else if (await trigger(step)) setStep(STEPS[index + 1] ?? 'review');
+  const submitStep = async (): Promise<void> => {
+    if (step === 'review') return handleSubmit((identity) => send.mutate(identity))();
+    if (!(await trigger(step))) return;
+    // With the last field filled, this step was opened from the review and returns to it.
+    setStep(getValues('selfie') ? 'review' : (STEPS[index + 1] ?? 'review'));
   };
   return (
     <Screen
@@ -69,7 +71,7 @@ function IdentityForm({
             needsNetwork={step === 'review'}
             label={step === 'review' ? t('send') : t('common:continue')}
             isBusy={send.isPending || send.isSuccess}
-            onPress={next}
+            onPress={submitStep}
           />
         </>
       }
@@ -79,7 +81,7 @@ function IdentityForm({
         {t(`steps.${step}.title`)}
       </Text>
       <Text tone="muted">{t(`steps.${step}.help`, { age: MINIMUM_AGE })}</Text>
-      <IdentityStep step={step} control={control} onEdit={setStep} onNext={next} />
+      <IdentityStep step={step} control={control} onEdit={setStep} onNext={submitStep} />
       {(step === 'legalName' || step === 'review') && <Notice icon="lock" text={t('privacy')} />}
     </Screen>
   );
@@ -95,10 +97,9 @@ export function IdentityFormScreen(): ReactNode {
   useEffect(() => {
     if (isSent) navigation.popTo('Verification');
   }, [isSent, navigation]);
-  if (latest.data) return <IdentityForm earlier={latest.data[0]} isSent={isSent} />;
   return (
-    <Screen title={t('title')}>
-      <Loaded source={latest}>{() => null}</Loaded>
-    </Screen>
+    <LoadedScreen title={t('title')} source={latest}>
+      {([earlier]) => <IdentityForm earlier={earlier} isSent={isSent} />}
+    </LoadedScreen>
   );
 }

@@ -3,8 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  askToConfirm,
-  Button,
   Card,
   EmptyState,
   ListGroup,
@@ -17,9 +15,9 @@ import {
 } from '../../components';
 import { useFormat } from '../../locales/format';
 import { useAccount } from '../../provider/account';
-import { useAction } from '../../services/core/actions';
 import { useOwnSubmission } from '../../services/verification/submissions';
 import { useAppNavigation } from '../navigation';
+import { VerificationFooter } from './VerificationFooter';
 
 const LOOKS = {
   none: { icon: 'card-account-details-outline', tone: 'trust' },
@@ -40,22 +38,16 @@ function Details({ submission }: { submission?: VerificationSubmission }): React
   const format = useFormat();
   const navigation = useAppNavigation();
   const { verification } = useAccount();
-  if (verification === 'none')
+  if (verification === 'none' || verification === 'verified') {
+    const phase = verification === 'none' ? 'needed' : 'checked';
     return (
-      <ListGroup title={t('needed')}>
+      <ListGroup title={t(phase)}>
         {CHECKS.map(({ name, icon }) => (
-          <ListRow key={name} icon={icon} title={t(`checks.${name}.needed`)} />
+          <ListRow key={name} icon={icon} title={t(`checks.${name}.${phase}`)} />
         ))}
       </ListGroup>
     );
-  if (verification === 'verified')
-    return (
-      <ListGroup title={t('checked')}>
-        {CHECKS.map(({ name, icon }) => (
-          <ListRow key={name} icon={icon} title={t(`checks.${name}.checked`)} />
-        ))}
-      </ListGroup>
-    );
+  }
   if (verification === 'pending')
     return (
       submission && (
@@ -94,46 +86,6 @@ function Details({ submission }: { submission?: VerificationSubmission }): React
   );
 }
 
-function NextStep(): ReactNode {
-  const { t } = useTranslation(['verification', 'common']);
-  const navigation = useAppNavigation();
-  const { verification } = useAccount();
-  const withdraw = useAction('verification', 'withdraw');
-  const askToWithdraw = async (): Promise<void> => {
-    if (
-      await askToConfirm({
-        title: t('withdraw.title'),
-        body: t('withdraw.body'),
-        confirmLabel: t('withdraw.confirm'),
-      })
-    )
-      withdraw.mutate({});
-  };
-  if (verification === 'none' || verification === 'rejected')
-    return (
-      <Button
-        needsNetwork
-        label={t(verification === 'none' ? 'start' : 'tryAgain')}
-        onPress={() => navigation.navigate('IdentityForm')}
-      />
-    );
-  return (
-    <View className="flex-row items-start gap-2">
-      {verification === 'pending' && (
-        <Button
-          needsNetwork
-          look="danger"
-          className="flex-1"
-          label={t('withdraw.action')}
-          isBusy={withdraw.isPending}
-          onPress={askToWithdraw}
-        />
-      )}
-      <Button className="flex-1" label={t('common:done')} onPress={navigation.goBack} />
-    </View>
-  );
-}
-
 export function VerificationScreen(): ReactNode {
   const { t } = useTranslation('verification');
   const format = useFormat();
@@ -142,7 +94,7 @@ export function VerificationScreen(): ReactNode {
   const status = latest.data?.[0]?.isRevoked ? 'revoked' : verification;
   const date = verifiedAt && format.date(verifiedAt, undefined, { dateStyle: 'long' });
   return (
-    <Screen title={t('title')} footer={<NextStep />}>
+    <Screen title={t('title')} footer={<VerificationFooter />}>
       <View className="-my-4">
         <EmptyState
           {...LOOKS[status]}

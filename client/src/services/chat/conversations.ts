@@ -1,4 +1,4 @@
-import type { Booking, Conversation, Message } from '@footlight/domain';
+import type { Conversation, Message } from '@footlight/domain';
 import { doc, orderBy, query, where } from 'firebase/firestore';
 import { useEffect } from 'react';
 import { useAccount } from '../../provider/account';
@@ -17,7 +17,7 @@ export function useInbox(): LivePages<Conversation> {
 }
 
 export function useConversation(id: string, options?: LiveOptions): Live<Conversation | null> {
-  return useLiveDoc(doc(useCollections()('conversations'), id), options);
+  return useLiveDoc(doc(useCollections()('conversations'), encodeURIComponent(id)), options);
 }
 
 /** Newest first. */
@@ -31,8 +31,9 @@ export function useMessages(conversationId: string, options?: LiveOptions): Live
   );
 }
 
-export function usePinnedBooking(bookingId: string): Booking | null | undefined {
-  return useLiveDoc(doc(useCollections()('bookings'), bookingId)).data;
+export function useMessage(conversationId: string, messageId: string): Live<Message | null> {
+  const messages = useCollections()('conversations/*/messages', encodeURIComponent(conversationId));
+  return useLiveDoc(doc(messages, encodeURIComponent(messageId)));
 }
 
 export function useReadMark(

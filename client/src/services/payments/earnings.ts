@@ -4,6 +4,7 @@ import {
   recentMonths,
   sentByMonth,
   spanOfDay,
+  UNSENT_STATES,
   type Earning,
   type MonthTotal,
   type PayeeStanding,
@@ -19,7 +20,7 @@ import { useLiveList, type Live } from '../core/live';
 import { useLivePages, type LivePages } from '../core/livePages';
 
 export const CHART_MONTHS = 6;
-const MOST = 500;
+const MAX_RECORDS = 500;
 
 export interface Earnings {
   pending: Earning[];
@@ -30,37 +31,47 @@ function useOwnPayouts(): Query<Payout> {
   return query(useCollections()('payouts'), where('payeeId', '==', useAccount().id));
 }
 
+/** Unsent payouts, and those that paid gigs will bring. */
+export function usePendingEarnings(standing: PayeeStanding): Omit<Live<Earning[]>, 'updatedAt'> {
+  const paidGigs = query(
+    useCollections()('bookings'),
+    where('entertainerId', '==', useAccount().id),
+    where('state', 'in', ['paid', 'disputed']),
+    limit(MAX_RECORDS),
+  );
+  const unsentPayouts = query(
+    useOwnPayouts(),
+    where('state', 'in', UNSENT_STATES),
+    limit(MAX_RECORDS),
+  );
+  return combineLive(
+    {
+      bookings: useLiveList(['earnings', 'gigs'], paidGigs),
+      payouts: useLiveList(['earnings', 'unsent'], unsentPayouts),
+    },
+    ({ bookings, payouts }) => pendingEarnings(bookings, payouts, standing),
+  );
+}
+
 export function useEarnings(
   standing: PayeeStanding,
   timeZone: string,
 ): Omit<Live<Earnings>, 'updatedAt'> {
-  const { id } = useAccount();
-  const own = useOwnPayouts();
   const today = dayIn(useNow(), timeZone);
   const months = recentMonths(today, CHART_MONTHS);
   const since = spanOfDay(months[0] ?? today, timeZone).startAt;
-  const gigs = query(
-    useCollections()('bookings'),
-    where('entertainerId', '==', id),
-    where('state', 'in', ['paid', 'disputed']),
-    limit(MOST),
+  const recentPayouts = query(
+    useOwnPayouts(),
+    where('sentAt', '>=', since),
+    orderBy('sentAt', 'desc'),
+    limit(MAX_RECORDS),
   );
-  const unsent = query(
-    own,
-    where('state', 'in', ['scheduled', 'held', 'sending', 'failed']),
-    limit(MOST),
-  );
-  const recent = query(own, where('sentAt', '>=', since), orderBy('sentAt', 'desc'), limit(MOST));
   return combineLive(
     {
-      bookings: useLiveList(['earnings', 'gigs'], gigs),
-      payouts: useLiveList(['earnings', 'unsent'], unsent),
-      sent: useLiveList(['earnings', 'recent'], recent),
+      pending: { ...usePendingEarnings(standing), updatedAt: null },
+      sent: useLiveList(['earnings', 'recent'], recentPayouts),
     },
-    ({ bookings, payouts, sent }) => ({
-      pending: pendingEarnings(bookings, payouts, standing),
-      months: sentByMonth(sent, months, timeZone),
-    }),
+    ({ pending, sent }) => ({ pending, months: sentByMonth(sent, months, timeZone) }),
   );
 }
 

@@ -19,7 +19,7 @@ export function usePaymentHistory(): LivePages<Payment> {
 }
 
 export function usePayment(id: string, options?: LiveOptions): Live<Payment | null> {
-  return useLiveDoc(doc(useCollections()('payments'), id), options);
+  return useLiveDoc(doc(useCollections()('payments'), encodeURIComponent(id)), options);
 }
 
 export function useRefundsOf(paymentId: string): Live<Refund[]> {

@@ -2,12 +2,12 @@ import type { Findings } from '@footlight/domain';
 import { useAnswer, type Read } from '../core/actions';
 import { UNSAVED } from '../core/live';
 
-/** Each call writes an audit entry, so focus and reconnect events do not refetch it. */
-export function useLookUp(text: string): Read<Findings> {
+/** Each call is logged, so it refetches only when the agent returns from a record it listed. */
+export function useLookUp(text: string, isFocused: boolean): Read<Findings> {
   return useAnswer(
     'support',
     'lookUp',
     { text },
-    { meta: UNSAVED, gcTime: 0, staleTime: Infinity },
+    { enabled: isFocused, refetchOnWindowFocus: false, gcTime: 0, meta: UNSAVED },
   );
 }

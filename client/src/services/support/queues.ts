@@ -31,5 +31,5 @@ export function useOpenReports(): LivePages<Report> {
 }
 
 export function useReport(id: string): Live<Report | null> {
-  return useLiveDoc(doc(useCollections()('reports'), id), UNSAVED);
+  return useLiveDoc(doc(useCollections()('reports'), encodeURIComponent(id)), UNSAVED);
 }

@@ -1,4 +1,4 @@
-import { accountRefusal, OPEN_BOOKING_STATES } from '@footlight/domain';
+import { accountRefusal, OPEN_BOOKING_STATES, UNSENT_STATES } from '@footlight/domain';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import type { Call, Handler } from '../../core/feature';
 import { requireRole } from '../../core/guards';
@@ -42,7 +42,7 @@ export const removeRole: Handler<'account', 'removeRole'> = (call, { role }) =>
       .collection('payouts')
       .where('payeeId', '==', call.uid)
       .where('source.kind', '==', PAYOUT_SOURCES[role])
-      .where('state', 'in', ['scheduled', 'held', 'sending', 'failed']);
+      .where('state', 'in', UNSENT_STATES);
     if (await hasMatch(unsentPayouts, transaction)) throw accountRefusal('roleHasPayouts');
 
     const profileRef = call.collection('entertainerProfiles').doc(call.uid);

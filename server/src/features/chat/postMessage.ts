@@ -46,7 +46,9 @@ export async function postMessage(
     const { conversation, body = draft.body, link = null, notice } = await decide(transaction);
     const unread = { ...conversation.unread };
     if (notice) {
-      if (!unread[notice.userId]) notify(call, transaction, notice);
+      // A fixed id, so that a conversation has one entry in the recipient's notification list.
+      const id = fixedId('unread', conversationId, notice.userId);
+      if (!unread[notice.userId]) notify(call, transaction, { ...notice, id });
       unread[notice.userId] = (unread[notice.userId] ?? 0) + 1;
     }
     const message: Message = {

@@ -22,12 +22,12 @@ async function pushesFor(context: Context, notification: AppNotification): Promi
   });
 }
 
-/** True for only one of a trigger's deliveries. */
+/** True for only one of a trigger's deliveries, and for none once the notification is read. */
 function claim(context: Context, id: string): Promise<boolean> {
   const ref = context.collection('notifications').doc(id);
   return context.db.runTransaction(async (transaction) => {
     const current = await find(ref, transaction);
-    if (!current || current.pushedAt) return false;
+    if (!current || current.pushedAt || current.readAt) return false;
     transaction.update(ref, { pushedAt: context.now() });
     return true;
   });

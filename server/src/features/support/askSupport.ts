@@ -13,12 +13,17 @@ async function linkTo(
   if (bookingId) {
     const booking = await find(call.collection('bookings').doc(bookingId));
     if (!booking?.partyIds.includes(call.uid)) throw commonRefusal('notFound');
-    return { kind: 'booking', id: bookingId, title: booking.serviceTitle };
+    return {
+      kind: 'booking',
+      id: bookingId,
+      title: booking.serviceTitle,
+      isPaid: booking.paidAt !== null,
+    };
   }
   if (!orderId) return null;
   const order = await find(call.collection('orders').doc(orderId));
   if (order?.buyerId !== call.uid) throw commonRefusal('notFound');
-  return { kind: 'order', id: orderId, title: order.event.title };
+  return { kind: 'order', id: orderId, title: order.event.title, isPaid: order.paidAt !== null };
 }
 
 export const askSupport: Handler<'support', 'ask'> = async (

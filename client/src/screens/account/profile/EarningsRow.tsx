@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components';
 import { useFormat } from '../../../locales/format';
 import { useRuntime } from '../../../provider/runtime';
-import { useEarnings } from '../../../services/payments/earnings';
+import { usePendingEarnings } from '../../../services/payments/earnings';
 import { usePayoutAccount } from '../../../services/payments/payoutAccount';
 import { useAppNavigation } from '../../navigation';
 
@@ -13,9 +13,7 @@ export function EarningsRow(): ReactNode {
   const { navigate } = useAppNavigation();
   const { currency } = useRuntime().settings;
   const format = useFormat();
-  const dueCents = sumAmounts(
-    useEarnings(usePayoutAccount().standing, format.timeZone).data?.pending ?? [],
-  );
+  const dueCents = sumAmounts(usePendingEarnings(usePayoutAccount().standing).data ?? []);
   return (
     <ListRow
       icon="cash-multiple"

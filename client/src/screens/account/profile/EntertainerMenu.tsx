@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../navigation';
 import { EarningsRow } from './EarningsRow';
 
 export function EntertainerMenu(): ReactNode {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'acts']);
   const { navigate } = useAppNavigation();
   const count = useNewRequestCount();
   return (
@@ -20,7 +20,7 @@ export function EntertainerMenu(): ReactNode {
       />
       <ListRow
         icon="account-star"
-        title={t('menu.actProfile')}
+        title={t('acts:profile.title')}
         onPress={() => navigate('StudioProfile')}
       />
       <ListRow

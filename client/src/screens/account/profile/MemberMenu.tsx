@@ -4,7 +4,7 @@ import { ListGroup, ListRow } from '../../../components';
 import { useAppNavigation } from '../../navigation';
 
 export function MemberMenu(): ReactNode {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'payments']);
   const { navigate } = useAppNavigation();
   return (
     <ListGroup title={t('menu.member')}>
@@ -21,7 +21,7 @@ export function MemberMenu(): ReactNode {
       <ListRow icon="heart" title={t('menu.savedActs')} onPress={() => navigate('SavedActs')} />
       <ListRow
         icon="receipt-text"
-        title={t('menu.payments')}
+        title={t('payments:history.title')}
         onPress={() => navigate('PaymentHistory')}
       />
       <ListRow

@@ -16,8 +16,11 @@ export function AgentMessages({ chat, outbox }: { chat: Conversation; outbox: Ou
   const messages = useMessages(chat.id, UNSAVED);
   const latestLink = messages.data?.find(({ link }) => link)?.link;
 
-  const openLink = ({ kind, id }: SupportLink): void =>
-    kind === 'booking' ? navigate('BookingDetail', { bookingId: id }) : navigate('LookUp', { id });
+  const openLink = ({ kind, id, isPaid }: SupportLink): void => {
+    if (kind === 'booking') navigate('BookingDetail', { bookingId: id });
+    else if (isPaid) navigate('SalesOrder', { orderId: id });
+    else navigate('LookUp', { id });
+  };
 
   return (
     <>

@@ -1,4 +1,5 @@
 import type { Booking, Order } from '@footlight/domain';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Icon, ListGroup, ListRow, Loaded, Pill } from '../../../components';
@@ -56,7 +57,7 @@ function OrderRow({ order }: { order: Order }): ReactNode {
 
 export function LookUpResult({ text }: { text: string }): ReactNode {
   const { t } = useTranslation('support');
-  const findings = useLookUp(text);
+  const findings = useLookUp(text, useIsFocused());
   return (
     <Loaded source={findings}>
       {({ user, bookings, orders }) => (

@@ -14,6 +14,7 @@ import {
 } from '../../../components';
 import { useAction } from '../../../services/core/actions';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
+import { ReportedMessage } from './ReportedMessage';
 
 export function ReportScreen({ route: { params } }: ScreenProps<'Report'>): ReactNode {
   const { t } = useTranslation('support');
@@ -43,6 +44,9 @@ export function ReportScreen({ route: { params } }: ScreenProps<'Report'>): Reac
         </>
       }
     >
+      {params.conversationId && (
+        <ReportedMessage conversationId={params.conversationId} messageId={params.targetId} />
+      )}
       <ListGroup title={t('report.why')}>
         {REPORT_REASONS.map((each) => (
           <ChoiceRow
