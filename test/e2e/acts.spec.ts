@@ -35,7 +35,10 @@ test('an act sets its hours, days off and rates, and bad input loses nothing', a
     rules: [5, 6].map((weekday) => ({ weekday, startMin: 1320, endMin: 1680 })),
     blockedDates: [10, 11, 12].map((day) => `${month}${day}`),
   });
-  await press(page, /^Unblock /);
+  await page.getByTestId(`day-${month}12`).click();
+  await press(page, /^Unblock [^–]+$/);
+  await schedule.toMatchObject({ blockedDates: [10, 11].map((day) => `${month}${day}`) });
+  await press(page, /^Unblock .+–/);
   await schedule.toMatchObject({ blockedDates: [] });
 
   await page.goto('/studio/services');

@@ -211,3 +211,44 @@ test('a reported problem is decided in the console, with the split shown first',
   await expect(shown(page, 'Support decided on a 40% refund')).toBeVisible();
   await expect.poll(() => refundsAtGateway(world, booking)).toEqual([15400]);
 });
+
+test('a request on a date blocked since is accepted after unblocking it', async ({
+  world,
+  open,
+}) => {
+  const { act, booking, path } = await arrange(world, 'Day Off', 10, 'requested');
+  const date = dayIn(booking.startAt, booking.timeZone);
+  await world
+    .collection('blockedDates')
+    .doc(`${act.id}_${date}`)
+    .set({ entertainerId: act.id, date, reason: null });
+  const page = await open(act.id, path);
+
+  await expect(shown(page, 'You have blocked this date.')).toBeVisible();
+  await button(page, /^Unblock /).click();
+  await button(page, 'Accept · earn $315.00').click();
+
+  await expect(state(page)).toHaveText('Accepted');
+});
+
+test("the request form masks contact details in a service's text", async ({ world, open }) => {
+  const act = await addAct(world, {
+    stageName: 'Side Door',
+    service: { title: 'Call 212-555-0142', description: 'Or write to act@example.com' },
+  });
+  const page = await open((await addPerson(world)).id, `/acts/${act.id}/request`);
+
+  await expect(page.getByRole('radio')).toContainText('Call •••Or write to •••');
+});
+
+test('a start after midnight names its night', async ({ world, open }) => {
+  const act = await addAct(world, { stageName: 'Small Hours' });
+  const page = await open(
+    (await addPerson(world)).id,
+    `/acts/${act.id}/request?day=${fridayAfterNext()}`,
+  );
+
+  await enterTimes(page, '01:00', '03:00');
+
+  await expect(shown(page, 'In the night from Thursday to Friday')).toBeVisible();
+});

@@ -23,10 +23,16 @@ export function BookingBody({ booking, side, now }: BookingViewProps): ReactNode
   const isOpen = OPEN_BOOKING_STATES.includes(state);
   const wasLetDown = !isOpen && booking.cancelledBy !== booking.customerId;
   const hasTimeToRebook = booking.startAt > after(now, LEAD_TIME);
+  const payoutCard = side === 'entertainer' && paymentId !== null && (
+    <PayoutCard source={{ kind: 'booking', id }} />
+  );
+
   return (
     <>
+      {' '}
       <BookingSummary booking={booking} party={OTHER_SIDE[side]} state={state} />
       <BookingReview booking={booking} isWanted={nextTask(booking, side, now) === 'review'} />
+      {!isOpen && booking.earnedCents > 0 && payoutCard}
       <Timeline booking={booking} viewer={side} now={now} />
       <Remarks booking={booking} />
       <PriceCard price={booking} side={side}>
@@ -34,11 +40,7 @@ export function BookingBody({ booking, side, now }: BookingViewProps): ReactNode
       </PriceCard>
       {side === 'customer' && wasLetDown && hasTimeToRebook && <SimilarActs booking={booking} />}
       <TermsNotice booking={booking} side={side} now={now} />
-      {paymentId !== null &&
-        side === 'entertainer' &&
-        (isOpen || state === 'completed' || booking.earnedCents > 0) && (
-          <PayoutCard source={{ kind: 'booking', id }} />
-        )}
+      {isOpen && payoutCard}
       {paymentId !== null && side === 'customer' && (
         <ListGroup>
           <ListRow

@@ -2,7 +2,7 @@ import { bookingStateAt } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, toast } from '../../components';
+import { Button } from '../../components';
 import { useFormat } from '../../locales/format';
 import { useAction } from '../../services/core/actions';
 import { useAppNavigation } from '../navigation';
@@ -29,8 +29,7 @@ export function BookingFooter({ booking, side, now, onDecline }: Props): ReactNo
     complete: {
       label: t('actions.complete'),
       isBusy: complete.isPending,
-      onPress: () =>
-        complete.mutate({ bookingId }, { onSuccess: () => toast.done(t('actions.completed')) }),
+      onPress: () => complete.mutate({ bookingId }),
     },
     review: {
       label: t('reviews:write.title'),

@@ -35,7 +35,10 @@ export function useTimeline(booking: Booking, viewer: BookingActor, now: Date): 
     const setback = step === 'dispute' ? 'flagged' : 'stopped';
     return {
       mark: GOOD_NEWS.includes(step) ? 'done' : setback,
-      title: t(step, { name: nameOf(booking, by === 'customer' ? by : 'entertainer') }),
+      title: t(step, {
+        name: nameOf(booking, by === 'customer' ? by : 'entertainer'),
+        context: by === viewer ? 'own' : undefined,
+      }),
       when: stampOf(at),
     };
   };

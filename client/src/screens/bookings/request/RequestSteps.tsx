@@ -1,22 +1,14 @@
 import { maskContacts, newBooking } from '@footlight/domain';
-import { randomUUID } from 'expo-crypto';
+
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  ErrorNotice,
-  Notice,
-  Screen,
-  Steps,
-  toast,
-  useLeaveGuard,
-} from '../../../components';
+import { Button, ErrorNotice, Notice, Screen, Steps, useLeaveGuard } from '../../../components';
 import { useFormat } from '../../../locales/format';
 import { useAccount } from '../../../provider/account';
 import { useRuntime } from '../../../provider/runtime';
 import type { Offer } from '../../../services/bookings/offer';
-import { useAction } from '../../../services/core/actions';
+import { useSendRequest } from '../../../services/bookings/useSendRequest';
 import { useAppNavigation } from '../../navigation';
 import { BookingSummary } from '../BookingSummary';
 import { PriceCard } from '../PriceCard';
@@ -43,9 +35,9 @@ export function RequestSteps({ offer, preset }: { offer: Offer; preset: Preset }
     control: form.control,
     name: ['street', 'eventType', 'note'],
   });
-  const send = useAction('bookings', 'request', { showsOwnError: true });
+  const send = useSendRequest();
   const release = useLeaveGuard(form.formState.isDirty);
-  const [requestKey] = useState(() => randomUUID());
+
   const [index, setIndex] = useState(0);
   const step = STEPS[index] ?? STEPS[0];
   const eventId = offer.event?.id;
@@ -55,7 +47,7 @@ export function RequestSteps({ offer, preset }: { offer: Offer; preset: Preset }
     span &&
     newBooking(
       {
-        id: requestKey,
+        id: 'preview',
         customer,
         act,
         service,
@@ -86,7 +78,6 @@ export function RequestSteps({ offer, preset }: { offer: Offer; preset: Preset }
     if (!preview) return;
     send.mutate(
       {
-        requestKey,
         street,
         eventType,
         note,
@@ -100,7 +91,7 @@ export function RequestSteps({ offer, preset }: { offer: Offer; preset: Preset }
       {
         onSuccess({ bookingId }) {
           release();
-          toast.done(t('request.sent'));
+
           navigation.replace('BookingDetail', { bookingId });
         },
       },

@@ -1,11 +1,12 @@
 import { dayIn, findBookableSpans, shiftDay, type Day, type Span } from '@footlight/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChoiceRow, Field, ListGroup, MonthGrid, Text, TimeField } from '../../../components';
+import { ChoiceRow, Field, ListGroup, Text, TimeField } from '../../../components';
 import { useFormat } from '../../../locales/format';
 import { useActWords } from '../../discover/cards/useActWords';
+import { FreeDayField } from './FreeDayField';
 import { FreeTimes, NIGHT_END_MINUTE } from './FreeTimes';
 import type { RequestDraft } from './useRequestForm';
 
@@ -20,10 +21,9 @@ export function WhenStep({ draft }: { draft: RequestDraft }): ReactNode {
   const start = useController({ control, name: 'startMin' });
   const end = useController({ control, name: 'endMin' });
   const [startMin, endMin] = [start.field.value, end.field.value];
-  const today = dayIn(now, city.timeZone);
-  const [month, setMonth] = useState(day.field.value ?? today);
+
   const minHours = service?.minHours ?? null;
-  const freeOn = (date: Day): Span[] =>
+  const findFreeSpans = (date: Day): Span[] =>
     findBookableSpans({ schedule, minHours, now }, date, city.timeZone);
 
   /** Names the night of an early start, since "Friday, 1 AM" is easily meant as Friday night. */
@@ -45,11 +45,7 @@ export function WhenStep({ draft }: { draft: RequestDraft }): ReactNode {
             <ChoiceRow
               key={each.id}
               title={each.title}
-              subtitle={
-                each.minHours
-                  ? t('request.minHours', { hours: format.number(each.minHours) })
-                  : each.description
-              }
+              subtitle={words.terms(each)}
               value={words.rate(each)}
               isChecked={each.id === service?.id}
               onPress={() => choice.field.onChange(each.id)}
@@ -57,31 +53,17 @@ export function WhenStep({ draft }: { draft: RequestDraft }): ReactNode {
           ))}
         </ListGroup>
       </Field>
-      <Field
-        label={t('request.date')}
-        hint={day.field.value ? undefined : t('request.dateHint')}
+      <FreeDayField
+        value={day.field.value}
+        today={dayIn(now, city.timeZone)}
         error={day.fieldState.error && t('request.missing.day')}
-      >
-        <MonthGrid
-          month={month}
-          earliest={today}
-          onMonthChange={setMonth}
-          onPress={day.field.onChange}
-          lookOf={(date) => {
-            const isFree = freeOn(date).length > 0;
-            return {
-              isSelected: date === day.field.value,
-              isHighlighted: isFree,
-              isDisabled: !isFree,
-              note: t(isFree ? 'request.dayFree' : 'request.dayFull'),
-            };
-          }}
-        />
-      </Field>
+        isFreeOn={(date) => findFreeSpans(date).length > 0}
+        onChange={day.field.onChange}
+      />
       {day.field.value !== null && (
         <FreeTimes
           day={day.field.value}
-          spans={freeOn(day.field.value)}
+          spans={findFreeSpans(day.field.value)}
           timeZone={city.timeZone}
           minHours={minHours}
           chosen={draft.timeRefusal ? null : draft.span}

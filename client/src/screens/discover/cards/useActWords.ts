@@ -1,4 +1,4 @@
-import type { ActSummary, Rate } from '@footlight/domain';
+import type { ActSummary, Rate, Service } from '@footlight/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../locales/format';
 import { useRuntime } from '../../../provider/runtime';
@@ -11,6 +11,8 @@ interface ActWords {
   price(cents: number): string;
   /** $100/h, or $1,200 */
   rate(rate: Rate): string;
+  /** Sound and lights included · 2 hours or more */
+  terms(service: Service): string;
   /** 4.9 */
   average(ratingAvg: number): string;
 }
@@ -31,6 +33,10 @@ export function useActWords(): ActWords {
     price,
     rate: ({ rateType, rateCents }) =>
       rateType === 'hourly' ? t('common:perHour', { price: price(rateCents) }) : price(rateCents),
+    terms: ({ description, minHours }) =>
+      [description, minHours && t('services.minimum', { count: minHours })]
+        .filter(Boolean)
+        .join(' · '),
     average: (ratingAvg) =>
       format.number(ratingAvg, { minimumFractionDigits: 1, maximumFractionDigits: 1 }),
   };

@@ -69,6 +69,7 @@ export function ActPresentation({
 
   return (
     <Screen
+      title={act.stageName}
       hero={<Gallery act={act} />}
       actions={act.listed && actions}
       footer={isOwn ? ownerFooter : customerFooter}

@@ -14,10 +14,6 @@ interface Props {
 export function OfferedServices({ services, onChoose }: Props): ReactNode {
   const { t } = useTranslation('discover');
   const words = useActWords();
-  const formatTerms = ({ description, minHours }: Service): string =>
-    [description, minHours && t('services.minimum', { count: minHours })]
-      .filter(Boolean)
-      .join(' · ');
   return (
     <>
       <Text variant="section">{t('services.title')}</Text>
@@ -32,7 +28,7 @@ export function OfferedServices({ services, onChoose }: Props): ReactNode {
               <ListRow
                 key={service.id}
                 title={service.title}
-                subtitle={formatTerms(service)}
+                subtitle={words.terms(service)}
                 trailing={
                   <Text variant="strong" tabular>
                     {words.rate(service)}
