@@ -113,6 +113,26 @@ test('the map shows the events of every page', async ({ world, open }) => {
   await expect(button(page, '12 events')).toBeVisible();
 });
 
+test('a list that is already loaded shows an event after its promoter publishes it', async ({
+  world,
+  open,
+}) => {
+  const city = nearestCity({ lat: 44.08, lng: -103.23 });
+  const promoter = await addVerified(world, 'promoter', { city });
+  await addEvent(world, { city, promoterId: promoter.id, title: 'Badlands Ball', status: 'draft' });
+  const page = await open(promoter.id, '/events');
+  await expect(page.getByText(`No events near ${city.name} yet`)).toBeVisible();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  for (const name of ['Dashboard', 'Badlands Ball', 'Preview and publish', /^Publish$/])
+    await button(page, name).click();
+  for (const name of ['Share event', 'Create event']) {
+    await button(page, name).waitFor();
+    await button(page, /^Back$/).click();
+  }
+  await page.getByRole('tab', { name: 'Events' }).click();
+  await expect(button(page, 'Badlands Ball')).toBeVisible();
+});
+
 test('a shared link opens the event from a cold start, and after signing in', async ({
   world,
   open,

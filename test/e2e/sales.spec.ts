@@ -4,7 +4,7 @@ import { addAct } from '../../dev/world/acts';
 import { addBooking } from '../../dev/world/bookings';
 import { addEvent } from '../../dev/world/events';
 import { linkPayoutAccount } from '../../dev/world/payments';
-import { addPerson } from '../../dev/world/people';
+import { addPerson, addVerified } from '../../dev/world/people';
 import { buyTickets } from '../../dev/world/tickets';
 import { endEvents } from '../../server/src/features/events/endEvents';
 import { payoutRef } from '../../server/src/features/payments/payouts';
@@ -88,6 +88,14 @@ test('an order is found by name, refunded by the ticket and exported', async ({ 
   }
   await page.getByRole('button', { name: 'Refund order · $75.00' }).click();
   await page.getByRole('button', { name: 'Refund $75.00' }).click();
+  await expect(page.getByRole('group', { name: 'Net $0.00' })).toBeVisible();
+});
+
+test("an admin refunds another promoter's order", async ({ world, open }) => {
+  const [{ order }, admin] = await Promise.all([addSoldNight(world), addVerified(world, 'admin')]);
+  const page = await open(admin.id, `/promoter/orders/${order.id}`);
+  await page.getByRole('button', { name: 'Refund order · $25.00' }).click();
+  await page.getByRole('button', { name: 'Refund $25.00' }).click();
   await expect(page.getByRole('group', { name: 'Net $0.00' })).toBeVisible();
 });
 

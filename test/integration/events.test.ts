@@ -10,9 +10,8 @@ import { endEvents } from '../../server/src/features/events/endEvents';
 import { setSalesStopped } from '../../server/src/features/events/setSalesStopped';
 import { takeDownEvent } from '../../server/src/features/events/takeDownEvent';
 import { noticeKindsOf, promote } from '../support/events';
+import { refused } from '../support/tickets';
 import { newWorld } from '../support/world';
-
-const refused = (call, reason) => expect(call).rejects.toMatchObject({ reason });
 
 async function setUp(plan) {
   const world = newWorld();

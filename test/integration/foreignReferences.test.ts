@@ -52,6 +52,7 @@ const OPTIONAL_FIELDS = {
   'chat.send imageKey': () => storeChatPhoto(own.ids.entertainer, own.conversationId),
   'events.save details.posterKey': () => storePhoto(world, other.ids.promoter, 'public'),
   'events.saveTier tierId': () => other.tier.id,
+  'sales.exportOrders cursor': () => other.order.id,
   'support.ask bookingId': () => other.bookings.paid.id,
   'support.ask imageKey': () => storeChatPhoto(own.ids.admin, supportChatId),
   'support.reply imageKey': () => storeChatPhoto(own.ids.customer, supportChatId),
