@@ -4,7 +4,8 @@ import { AUSTIN_ACTS } from '../../dev/seed/acts';
 import { addAct } from '../../dev/world/acts';
 import { addEvent } from '../../dev/world/events';
 import { expect, test } from '../support/browser';
-import { newTown, press } from '../support/discover';
+import { newTown } from '../support/discover';
+import { press } from '../support/studio';
 
 const nextMonth = new Date(shiftDay(`${dayIn(new Date(), 'America/New_York').slice(0, 8)}01`, 45));
 const DAY_NEXT_MONTH = nextMonth.toISOString().slice(0, 10);

@@ -48,12 +48,10 @@ test('a new club DJ gets verified, plays past midnight and is paid', async ({ wo
     await addIdentityPhotos(page, await plainPhoto(), await plainPhoto());
     await press(page, 'Send for review');
     await expect(page.getByRole('heading', { name: 'In review' })).toBeVisible();
-    await press(page, 'Done');
   });
 
   await test.step('name the act', async () => {
-    await page.getByRole('tab', { name: 'Profile' }).click();
-    await page.getByRole('button', { name: /^(Studio|Overview)/ }).click();
+    await press(page, 'Open the Studio');
     await press(page, 'Create your profile');
     await typeIn(page, 'Stage name', 'Third Shift');
     await press(page, 'DJ');

@@ -2,7 +2,7 @@ import { LOGINS } from '../../dev/logins';
 import { BERLIN } from '../../dev/world/cities';
 import { addPerson } from '../../dev/world/people';
 import { expect, test } from '../support/browser';
-import { press } from '../support/discover';
+import { press } from '../support/studio';
 import { capture } from './capture';
 
 const PROFILE = `/acts/${LOGINS.entertainer.id}`;

@@ -14,5 +14,3 @@ export async function newTown(world) {
   }
   return { city, kmOut, listAct, member: await addPerson(world, { city }) };
 }
-
-export const press = (page, name) => page.getByRole('button', { name, exact: true }).click();

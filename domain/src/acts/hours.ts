@@ -17,6 +17,10 @@ export function countDays({ first, last }: DayRange): number {
   return (Date.parse(last) - Date.parse(first)) / DAY + 1;
 }
 
+export function getRangeSpan({ first, last }: DayRange, timeZone: string): Span {
+  return { startAt: spanOfDay(first, timeZone).startAt, endAt: spanOfDay(last, timeZone).endAt };
+}
+
 export function daysToBlock({ first, last }: DayRange, today: Day): Day[] {
   const { blockedDaysAhead, blockedDaysAtOnce } = ACT_LIMITS;
   const length = countDays({ first, last });

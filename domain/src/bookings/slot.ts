@@ -15,7 +15,7 @@ import type { City } from '../places/records';
 import { bookingsRefusal } from './actions';
 
 export const LONGEST_GIG = 24 * HOUR;
-export const BOOKING_HORIZON = 730 * DAY;
+const BOOKING_HORIZON = 730 * DAY;
 
 /** An end at or before the start is on the next day. Null where the clocks skip either time. */
 export function gigSpan(day: Day, startMin: number, endMin: number, timeZone: string): Span | null {

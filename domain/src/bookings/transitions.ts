@@ -2,8 +2,8 @@ import { after, commonRefusal, HOUR, Refusal } from '../core';
 import { bookingsRefusal } from './actions';
 import type { Booking, BookingActor, BookingSide, BookingState, BookingStep } from './records';
 
-export const REPLY_TIME = 48 * HOUR;
-export const PAYMENT_TIME = 24 * HOUR;
+const REPLY_TIME = 48 * HOUR;
+const PAYMENT_TIME = 24 * HOUR;
 export const DISPUTE_TIME = 48 * HOUR;
 
 export const OPEN_BOOKING_STATES: BookingState[] = ['requested', 'accepted', 'paid', 'disputed'];

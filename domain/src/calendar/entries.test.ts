@@ -79,7 +79,17 @@ test('a night marks its evening, a festival each day, and a 25-hour blocked day 
     '06-19',
     '06-20',
   ]);
-  expect(marks({ blockedDates: [{ date: '2027-11-07' }] }, ['11-06', '11-07', '11-08'])).toEqual([
-    '11-07',
+  expect(
+    marks({ blockedDates: [{ date: '2027-11-07', reason: null }] }, ['11-06', '11-07', '11-08']),
+  ).toEqual(['11-07']);
+});
+
+test('consecutive blocked dates with one reason are one entry', () => {
+  const blockedDates = ['15', '16', '17'].map((day) => ({
+    date: `2027-06-${day}`,
+    reason: 'Tour',
+  }));
+  expect(entriesOf('nova', { blockedDates })).toMatchObject([
+    { kind: 'blocked', title: 'Tour', ...span('15T00:00', '18T00:00') },
   ]);
 });

@@ -1,3 +1,4 @@
+import { blockedRanges, getRangeSpan, type BlockedRange } from '../acts/hours';
 import type { BlockedDate } from '../acts/records';
 import type { Booking, BookingState } from '../bookings/records';
 import { formatVenue } from '../bookings/venue';
@@ -92,6 +93,17 @@ export function calendarEntryOfEvent(event: LiveEvent, kind: CalendarKind): Cale
   });
 }
 
+function toBlockedEntry(range: BlockedRange, timeZone: string): CalendarEntry {
+  return entry(
+    { ...getRangeSpan(range, timeZone), timeZone },
+    {
+      kind: 'blocked',
+      opens: { kind: 'availability', id: range.first },
+      title: range.reason ?? '',
+    },
+  );
+}
+
 /** Everything confirmed for one person, in order. `timeZone` is the reader's, for whole days. */
 export function calendarEntries(
   uid: string,
@@ -109,12 +121,7 @@ export function calendarEntries(
       .map((event) =>
         calendarEntryOfEvent(event, event.promoterId === uid ? 'hosting' : 'performance'),
       ),
-    ...sources.blockedDates.map(({ date, reason }) =>
-      entry(
-        { ...spanOfDay(date, timeZone), timeZone },
-        { kind: 'blocked', opens: { kind: 'availability', id: date }, title: reason ?? '' },
-      ),
-    ),
+    ...blockedRanges(sources.blockedDates).map((range) => toBlockedEntry(range, timeZone)),
   ];
   return [...new Map(entries.map((each) => [each.id, each])).values()].sort(
     (a, b) => a.day.localeCompare(b.day) || a.startAt.getTime() - b.startAt.getTime(),

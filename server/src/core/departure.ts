@@ -1,8 +1,6 @@
 import type { Obligation } from '@footlight/domain';
 import type { Context } from './context';
 
-export type { Obligation };
-
 /** A feature's part in deleting an account. */
 export interface Departure {
   waitsFor?(context: Context, uid: string): Promise<Obligation[]>;

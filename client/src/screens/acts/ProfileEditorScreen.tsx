@@ -1,5 +1,4 @@
 import {
-  ACT_CATEGORIES,
   ACT_LIMITS,
   actDetailsSchema,
   type City,
@@ -9,24 +8,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+
 import { z } from 'zod';
-import {
-  Button,
-  Chip,
-  ErrorNotice,
-  Field,
-  FormText,
-  Screen,
-  toast,
-  useLeaveGuard,
-} from '../../components';
+import { Button, ErrorNotice, FormText, Screen, toast, useLeaveGuard } from '../../components';
 import { useFormat } from '../../locales/format';
 import { useAccount } from '../../provider/account';
 import { useSaveDetails } from '../../services/acts/edits';
 import { useCall, useWrite } from '../../services/core/actions';
 import { useAppNavigation } from '../navigation';
 import { CityField } from '../places/CityField';
+import { CategoriesField } from './CategoriesField';
 import { WithOptionalAct } from './WithOptionalAct';
 
 const formSchema = actDetailsSchema
@@ -95,37 +86,9 @@ function ProfileForm({ act }: { act: EntertainerProfile | null }): ReactNode {
       <Controller
         control={control}
         name="categories"
-        render={({ field: { value, onChange }, fieldState }) => {
-          const rule = t('profile.categoriesRule', { limit: ACT_LIMITS.categories });
-          return (
-            <Field
-              label={t('profile.categories')}
-              hint={rule}
-              error={fieldState.invalid ? rule : undefined}
-            >
-              <View className="flex-row flex-wrap gap-x-2">
-                {ACT_CATEGORIES.map((category) => {
-                  const isSelected = value.includes(category);
-                  return (
-                    <Chip
-                      key={category}
-                      label={t(`common:categories.${category}`)}
-                      isSelected={isSelected}
-                      disabled={!isSelected && value.length >= ACT_LIMITS.categories}
-                      onPress={() =>
-                        onChange(
-                          isSelected
-                            ? value.filter((each) => each !== category)
-                            : [...value, category],
-                        )
-                      }
-                    />
-                  );
-                })}
-              </View>
-            </Field>
-          );
-        }}
+        render={({ field: { value, onChange }, fieldState }) => (
+          <CategoriesField value={value} isInvalid={fieldState.invalid} onChange={onChange} />
+        )}
       />
       <Controller
         control={control}

@@ -1,4 +1,4 @@
-import { after, DAY, minuteIn, type CalendarEntry } from '@footlight/domain';
+import { after, DAY, dayIn, minuteIn, type CalendarEntry } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,6 +23,9 @@ export function EntryCard({ entry }: { entry: CalendarEntry }): ReactNode {
     endAt < after(startAt, DAY)
       ? `${format.clock(minuteIn(startAt, timeZone))} – ${format.time(endAt, timeZone)}`
       : format.span(entry, timeZone);
+  const lastDay = dayIn(after(endAt, -1), timeZone);
+  const blockedDays =
+    lastDay === entry.day ? t('allDay') : t('until', { day: format.day(lastDay) });
   const label = kind === 'ticket' ? t('tickets', { count: entry.ticketCount }) : t(`kinds.${kind}`);
   return (
     <Tappable onPress={open}>
@@ -40,7 +43,7 @@ export function EntryCard({ entry }: { entry: CalendarEntry }): ReactNode {
             {entry.title || t(isBlocked ? 'notAvailable' : `kinds.${kind}`)}
           </Text>
           <Text variant="caption" tone="ink">
-            {isBlocked ? t('allDay') : hours}
+            {isBlocked ? blockedDays : hours}
           </Text>
           {!isBlocked && (
             <Text variant="caption" numberOfLines={1}>

@@ -1,8 +1,14 @@
-import { after, DISPUTE_TIME, OPEN_BOOKING_STATES, type Booking } from '@footlight/domain';
+import {
+  after,
+  DISPUTE_TIME,
+  OPEN_BOOKING_STATES,
+  type Booking,
+  type Obligation,
+} from '@footlight/domain';
 import type { Query } from 'firebase-admin/firestore';
 import type { Context } from '../../core/context';
 import { deleteAll } from '../../core/deleteAll';
-import type { Departure, Obligation } from '../../core/departure';
+import type { Departure } from '../../core/departure';
 import { pagesOf } from '../../core/read';
 import { bookingPath } from './announce';
 

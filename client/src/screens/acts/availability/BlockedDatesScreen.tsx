@@ -3,8 +3,8 @@ import {
   blockedRanges,
   countDays,
   dayIn,
+  getRangeSpan,
   overlaps,
-  spanOfDay,
   type Day,
   type DayRange,
   type EntertainerProfile,
@@ -60,13 +60,8 @@ function BlockedDates({ act }: { act: EntertainerProfile }): ReactNode {
 
   const nameOf = ({ first, last }: DayRange): string =>
     [...new Set([first, last])].map((day) => format.day(day)).join(' – ');
-  const hasGig = ({ first, last }: DayRange): boolean => {
-    const days = {
-      startAt: spanOfDay(first, timeZone).startAt,
-      endAt: spanOfDay(last, timeZone).endAt,
-    };
-    return gigs.some((gig) => overlaps(gig, days));
-  };
+  const hasGig = (days: DayRange): boolean =>
+    gigs.some((gig) => overlaps(gig, getRangeSpan(days, timeZone)));
   const lookOf = (day: Day): DayLook => {
     const isBlocked = blocks.data?.some(({ date }) => date === day);
     const isBooked = hasGig({ first: day, last: day });

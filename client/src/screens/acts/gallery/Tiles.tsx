@@ -13,16 +13,16 @@ export function Tiles({ gallery }: { gallery: Media[] }): ReactNode {
   const open = gallery.find(({ id }) => id === openId);
   const { coverKey } = coverOf(gallery);
   const askToDelete = async (mediaId: string): Promise<void> => {
+    const isConfirmed = await askToConfirm({
+      title: t('media.deleteTitle'),
+      body: t('media.deleteBody'),
+      confirmLabel: t('media.deleteConfirm'),
+    });
+    if (!isConfirmed) return;
     setOpenId(undefined);
-    if (
-      await askToConfirm({
-        title: t('media.deleteTitle'),
-        body: t('media.deleteBody'),
-        confirmLabel: t('media.deleteConfirm'),
-      })
-    )
-      remove.mutate({ mediaId });
+    remove.mutate({ mediaId });
   };
+
   return (
     <View className="-m-1.5 flex-row flex-wrap">
       {gallery.map(({ id, kind, key, thumbKey }, index) => {

@@ -11,21 +11,28 @@ const MARKS = {
   done: { name: 'check-circle', tone: 'good' },
 } as const;
 
-export function Checklist({ tasks }: { tasks: Task[] }): ReactNode {
+interface Props {
+  tasks: Task[];
+  hidesDoneTasks?: boolean;
+}
+
+export function Checklist({ tasks, hidesDoneTasks }: Props): ReactNode {
   const { t } = useTranslation('acts');
   const navigation = useAppNavigation();
-  const done = tasks.filter(({ state }) => state === 'done').length;
-  if (done === tasks.length) return null;
-  const progress = t('checklist.progress', { done, total: tasks.length });
+  const remainingTasks = tasks.filter(({ state }) => state !== 'done');
+  if (remainingTasks.length === 0) return null;
+
+  const doneCount = tasks.length - remainingTasks.length;
+  const progress = t('checklist.progress', { done: doneCount, total: tasks.length });
   return (
     <ListGroup title={t('checklist.title')}>
       <View className="gap-2 py-3">
         <Text variant="label" tone="muted">
           {progress}
         </Text>
-        <Meter label={progress} share={done / tasks.length} tone="good" />
+        <Meter label={progress} share={doneCount / tasks.length} tone="good" />
       </View>
-      {tasks.map(({ name, screen, state }) => (
+      {(hidesDoneTasks ? remainingTasks : tasks).map(({ name, screen, state }) => (
         <ListRow
           key={name}
           leading={<Icon {...MARKS[state]} size={24} label={t(`checklist.${state}`)} />}

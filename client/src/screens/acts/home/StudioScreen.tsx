@@ -7,9 +7,7 @@ import {
   IconButton,
   ListGroup,
   ListRow,
-  Picture,
   Screen,
-  Text,
   toast,
 } from '../../../components';
 import { useAction } from '../../../services/core/actions';
@@ -17,6 +15,7 @@ import { useAppNavigation } from '../../navigation';
 import { useShare } from '../../useShare';
 import { WithOptionalAct } from '../WithOptionalAct';
 import { Checklist } from './Checklist';
+import { FirstVisit } from './FirstVisit';
 import { ListingCard } from './ListingCard';
 import { NewRequests } from './NewRequests';
 import { NextGig } from './NextGig';
@@ -28,28 +27,6 @@ const EDITORS = [
   { screen: 'StudioServices', icon: 'tag', title: 'services.title' },
   { screen: 'StudioAvailability', icon: 'clock-outline', title: 'hours.title' },
 ] as const;
-
-function FirstVisit(): ReactNode {
-  const { t } = useTranslation('acts');
-  const navigation = useAppNavigation();
-  const tasks = useChecklist(null);
-  return (
-    <Screen
-      title={t('home.title')}
-      footer={
-        <Button label={t('start.action')} onPress={() => navigation.navigate('StudioProfile')} />
-      }
-    >
-      <Picture mediaKey={null} className="gap-1 rounded-card p-5 pt-14">
-        <Text variant="title" tone="white">
-          {t('start.title')}
-        </Text>
-        <Text tone="white">{t('start.body')}</Text>
-      </Picture>
-      {tasks && <Checklist tasks={tasks} />}
-    </Screen>
-  );
-}
 
 function Home({ act }: { act: EntertainerProfile }): ReactNode {
   const { t } = useTranslation('acts');
@@ -89,7 +66,7 @@ function Home({ act }: { act: EntertainerProfile }): ReactNode {
             label={t('home.publish')}
             disabled={lacksService && t('errors.needsService')}
             isBusy={publish.isPending}
-            onPress={() => publish.mutate({}, { onSuccess: () => toast.done(t('home.published')) })}
+            onPress={() => publish.mutate({})}
           />
         )
       }
@@ -97,7 +74,7 @@ function Home({ act }: { act: EntertainerProfile }): ReactNode {
       <ListingCard act={act} isBookable={!lacksService && !openTasks.includes('hours')} />
       <NewRequests isListed={act.listed} />
       <NextGig />
-      {tasks && <Checklist tasks={tasks} />}
+      {tasks && <Checklist tasks={tasks} hidesDoneTasks={act.published} />}
       <ListGroup title={t('home.yourAct')}>
         {EDITORS.map(({ screen, icon, title }) => (
           <ListRow
