@@ -28,7 +28,10 @@ const CORRUPT_RECORDS = {
   dropPastBlocks: { blockedDates: { date: '' } },
   passBookingDeadlines: { bookings: { dueAt: EPOCH, state: 'requested' } },
   remindOfBookings: { bookings: { remindAt: EPOCH, state: 'paid' } },
-  endEvents: { events: { status: 'published', endAt: EPOCH }, eventSales: {} },
+  endEvents: {
+    events: { status: 'published', endAt: EPOCH },
+    eventSales: { tiers: { general: { grossCents: 1 } } },
+  },
   closeOffers: { ticketTiers: { salesEndAt: ago(30 * MINUTE) } },
   deleteOldNotifications: { notifications: { createdAt: EPOCH } },
   deleteOldReports: { reports: { status: 'closed', createdAt: EPOCH } },
