@@ -1,6 +1,7 @@
 import { Icon, ListGroup, ListRow, Sheet } from '@footlight/client/src/components';
 import { ThemeRoot } from '@footlight/client/src/components/theme/ThemeRoot';
 import { usePreferences } from '@footlight/client/src/services/account/preferences';
+import { saveSession } from '@footlight/client/src/services/account/savedSession';
 import { openURL } from 'expo-linking';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Pressable, type ViewStyle } from 'react-native';
@@ -29,6 +30,8 @@ export function LoginSwitcher({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (!requestedUid) return;
     history.replaceState(null, '', location.pathname + location.search);
+    // The app would otherwise start as the previous user, and drop the link when that changes.
+    void saveSession(null);
     void signInAs(requestedUid).finally(() => setIsReady(true));
   }, []);
   const closeAfter = (work: () => Promise<unknown>) => () =>

@@ -1,4 +1,4 @@
-import { timeoutManager } from '@tanstack/react-query';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { DeviceEventEmitter, Linking } from 'react-native';
@@ -8,14 +8,6 @@ import { identityProvidersFor } from '../../client/src/services/account/identity
 import { device, sample } from './recordedFirebase';
 
 configure({ asyncUtilTimeout: 20_000 });
-// Otherwise the cache's garbage collection timers keep Jest alive for five minutes.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
-
 export const WEB_URL = 'https://footlight.example';
 
 const App = createApp({
@@ -35,6 +27,8 @@ const App = createApp({
 Linking.addEventListener.mockImplementation((type, listener) =>
   DeviceEventEmitter.addListener(type, listener),
 );
+
+beforeEach(() => AsyncStorage.clear());
 
 /** Cold-starts the app from a link, as a person of the sample, or signed out for null. */
 export function launchApp(person, url) {

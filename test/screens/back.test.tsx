@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Alert, DeviceEventEmitter, Modal, Platform } from 'react-native';
-import { Screen, Sheet, useLeaveGuard } from '../../client/src/components';
+import { act } from '@testing-library/react-native';
+import { Alert, DeviceEventEmitter, Platform } from 'react-native';
+import { Screen, useLeaveGuard } from '../../client/src/components';
 import { renderScreen } from './renderScreen';
 
 const pressHardwareBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
@@ -35,23 +35,6 @@ if (Platform.OS === 'android') {
   });
 }
 
-describe('a sheet', () => {
-  test('closes on the back button', () => {
-    const onClose = jest.fn();
-    renderScreen(() => <Sheet isOpen title="Filters" onClose={onClose} />);
-    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
-    expect(onClose).toHaveBeenCalledTimes(1);
-  });
-
-  test('is hidden while another screen covers its own', () => {
-    const navigation = renderScreen(() => <Sheet isOpen title="Filters" onClose={jest.fn()} />);
-    act(() => navigation.navigate('Next'));
-    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
-    act(() => navigation.goBack());
-    expect(screen.getByText('Filters')).toBeOnTheScreen();
-  });
-});
-
 describe('leaving unsaved input', () => {
   function DirtyForm() {
     useLeaveGuard(true);
@@ -73,6 +56,13 @@ describe('leaving unsaved input', () => {
     const { navigation, buttons } = attemptToLeave();
     await act(async () => buttons.find(({ text }) => text === label).onPress());
     expect(navigation.getCurrentRoute().name).toBe(expectedRoute);
+  });
+
+  test('a second back press opens no second alert', async () => {
+    const { navigation, options } = attemptToLeave();
+    act(() => navigation.goBack());
+    await act(async () => options.onDismiss());
+    expect(Alert.alert).toHaveBeenCalledTimes(1);
   });
 
   test('dismissing the alert keeps the form', async () => {

@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking, Share } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Appearance, Linking, Share } from 'react-native';
+import { savePreferences } from '../../client/src/services/account/preferences';
+import { saveSession } from '../../client/src/services/account/savedSession';
 import { findNativeView, launchApp, pressByLabel, WEB_URL } from './app';
-import { device, records, sample } from './recordedFirebase';
+import { auth, device, records, sample } from './recordedFirebase';
 
 const { event } = sample;
 
@@ -19,6 +21,15 @@ test("the platform's map has a marker at the event", async () => {
     latitude: event.lat,
     longitude: event.lng,
   });
+});
+
+test("the chosen theme is applied to the system's keyboard and dialogs", async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  launchApp('customer', '/profile');
+  await act(() => savePreferences({ theme: 'dark' }));
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+  await act(() => savePreferences({ theme: 'system' }));
+  expect(setColorScheme).toHaveBeenLastCalledWith('unspecified');
 });
 
 describe('the door scanner', () => {
@@ -40,6 +51,13 @@ describe('the door scanner', () => {
     await pressByLabel(/Open settings/i);
     expect(Linking.openSettings).toHaveBeenCalled();
   });
+});
+
+test('tickets open while Firebase Auth is still waiting for the network', async () => {
+  jest.spyOn(auth, 'onAuthStateChanged').mockReturnValueOnce(jest.fn());
+  await saveSession({ uid: sample.ids.customer, hasEmail: true, suggestedName: '' });
+  launchApp('customer', '/tickets');
+  expect(await screen.findAllByText(event.title)).not.toHaveLength(0);
 });
 
 test('a render error shows a message and leaves the rest of the app usable', async () => {

@@ -36,5 +36,7 @@ module.exports = {
   globalSetup: `${__dirname}/globalSetup.js`,
   // The navigators' animations end outside act(), and React warns of each.
   silent: true,
+  // React Query's garbage collection timers would keep Jest alive for five minutes.
+  forceExit: true,
   testTimeout: 120_000,
 };

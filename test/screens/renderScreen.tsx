@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { act, render } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { ConfirmHost } from '../../client/src/components/feedback/ConfirmHost';
+import { ToastHost } from '../../client/src/components/feedback/ToastHost';
 import '../../client/src/locales';
 import { platform } from '../../client/src/platform';
 import { RuntimeContext } from '../../client/src/provider/runtime';
@@ -25,6 +26,7 @@ export function renderScreen(component) {
           </Stack.Navigator>
         </NavigationContainer>
         <ConfirmHost />
+        <ToastHost />
       </SafeAreaInsetsContext>
     </RuntimeContext>,
   );

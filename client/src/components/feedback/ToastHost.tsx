@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Icon, type IconName } from '../text/Icon';
 import { Text } from '../text/Text';
 import { useTheme, type Tone } from '../theme/theme';
+import { restoreToast } from './toast';
 import { useAnnouncement } from './useAnnouncement';
 
 function ToastCard({
@@ -44,6 +45,8 @@ const CONFIG: ToastConfig = {
   error: (params) => <ToastCard {...params} tone="accent-ink" icon="alert-circle" />,
 };
 
+/** Toasts appear in the host that mounted last. A modal covers the app's, so it needs its own. */
 export function ToastHost(): ReactNode {
+  useEffect(() => () => restoreToast(), []);
   return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 60} />;
 }

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../button/IconButton';
+import { ToastHost } from '../feedback/ToastHost';
 import { Text } from '../text/Text';
 import { useTheme } from '../theme/theme';
 import { FormScrollView } from './FormScrollView';
+import { SlideIn } from './SlideIn';
 import { useIsScreenFocused } from './useIsScreenFocused';
 
 interface Props extends PropsWithChildren {
@@ -17,10 +19,7 @@ interface Props extends PropsWithChildren {
 
 const BOTTOM_PADDING = 16;
 
-/**
- * Covers toasts, so a sheet shows its errors itself. Render a sheet that opens over another among
- * the other's children: iOS doesn't present a modal while a sibling is presented.
- */
+/** Render a second sheet among the first's children: iOS presents no modal over a sibling. */
 export function Sheet({ title, isOpen, onClose, footer, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { variables } = useTheme();
@@ -51,25 +50,28 @@ export function Sheet({ title, isOpen, onClose, footer, children }: Props): Reac
           keyboardVerticalOffset={-bottomInset}
           style={{ flex: 1, paddingTop: insets.top }}
         >
-          <View className="flex-1 justify-end md:justify-center">
-            <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
-            <View
-              className="max-h-[92%] w-full max-w-column self-center rounded-t-3xl bg-canvas md:rounded-3xl"
-              style={{ paddingBottom: BOTTOM_PADDING + bottomInset }}
-            >
-              <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
-                <Text variant="section" maxFontSizeMultiplier={1.5} className="flex-1">
-                  {title}
-                </Text>
-                <IconButton icon="close" label={t('close')} onPress={onClose} />
+          <SlideIn>
+            <View className="flex-1 justify-end md:justify-center">
+              <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+              <View
+                className="max-h-[92%] w-full max-w-column self-center rounded-t-3xl bg-canvas md:rounded-3xl"
+                style={{ paddingBottom: BOTTOM_PADDING + bottomInset }}
+              >
+                <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2 pt-3">
+                  <Text variant="section" maxFontSizeMultiplier={1.5} className="flex-1">
+                    {title}
+                  </Text>
+                  <IconButton icon="close" label={t('close')} onPress={onClose} />
+                </View>
+                <FormScrollView contentContainerClassName="gap-3 px-4 py-1">
+                  {children}
+                </FormScrollView>
+                {footer && <View className="gap-2 px-4 pt-3">{footer}</View>}
               </View>
-              <FormScrollView contentContainerClassName="gap-3 px-4 py-1">
-                {children}
-              </FormScrollView>
-              {footer && <View className="gap-2 px-4 pt-3">{footer}</View>}
             </View>
-          </View>
+          </SlideIn>
         </KeyboardAvoidingView>
+        <ToastHost />
       </View>
     </Modal>
   );

@@ -31,6 +31,8 @@ function PinMap({ centre, radiusKm, pins, selectedIds, onSelect }: PinMapProps):
       : view.current?.animateToRegion(regionAt(point, splitsAt, width));
   return (
     <MapView
+      // Android reads the style, and both platforms the initial region, only when the map mounts.
+      key={`${scheme} ${centre.lat} ${centre.lng}`}
       ref={view}
       style={{ flex: 1 }}
       userInterfaceStyle={scheme}
