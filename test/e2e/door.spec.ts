@@ -46,6 +46,14 @@ test('without a camera, codes are typed and each refusal has its own words', asy
   await expect(door.getByRole('heading', { name: 'Admitted' })).toBeVisible();
 });
 
+test("offline, the scanner doesn't say that it is ready", async ({ world, open }) => {
+  const { event } = await addSoldNight(world);
+  const page = await open(event.promoterId, `/door/${event.id}`);
+  await expect(page.getByRole('heading', { name: 'Ready' })).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+});
+
 test('invited staff admit a guest by name until they are removed', async ({ world, open }) => {
   const { event } = await addSoldNight(world);
   const helper = await addPerson(world, { displayName: 'Theo Brandt' });

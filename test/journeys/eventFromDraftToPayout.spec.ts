@@ -36,13 +36,11 @@ test('a new promoter runs an event from draft to payout', async ({ world, open }
     await press(page, 'Continue');
     await addIdentityPhotos(page, await plainPhoto(), await plainPhoto());
     await press(page, 'Send for review');
-    await press(page, 'Done');
+    await press(page, 'Open the dashboard');
     return uid;
   });
 
   await test.step('write the draft while the ID is in review', async () => {
-    await page.getByRole('tab', { name: 'Profile' }).click();
-    await press(page, /^Dashboard/);
     await press(page, 'Create event');
     await typeIn(page, 'Event name', 'Delta After Dark');
     await page.getByLabel('Start date').fill(dayIn(after(world.now(), 10 * DAY), MEMPHIS.timeZone));

@@ -8,9 +8,12 @@ import { useAppNavigation } from '../navigation';
 
 /** Stands in for a whole screen until its event has loaded, or when there is none. */
 export function WithEvent({
+  title,
   source,
   children,
 }: {
+  /** Shown until the event has loaded. */
+  title?: string;
   source: Live<LiveEvent | null>;
   children(event: LiveEvent): ReactNode;
 }): ReactNode {
@@ -29,7 +32,7 @@ export function WithEvent({
   );
   return (
     <LoadedScreen
-      title=""
+      title={title ?? t('event')}
       source={source}
       skeleton={<Skeleton heights={[220, 64, 72, 72]} />}
       empty={missing}

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button, Loaded, Screen, Segments, Skeleton } from '../../components';
-import { LoadedScreen } from '../../components/layout/LoadedScreen';
 import { useNow } from '../../provider/now';
 import { combineLive } from '../../services/core/combineLive';
 import { useAttendance } from '../../services/door/attendance';
 import { useEventTiers, useOwnEvent } from '../../services/events/events';
 import { useEventSales } from '../../services/sales/figures';
 import { ShareEventButton } from '../events/ShareEventButton';
+import { WithEvent } from '../events/WithEvent';
 import { useAppNavigation, type ScreenProps } from '../navigation';
 import { AttendanceView } from './attendance/AttendanceView';
 import { SalesView } from './figures/SalesView';
@@ -90,8 +90,8 @@ export function SalesScreen({ route }: ScreenProps<'Sales'>): ReactNode {
   const { t } = useTranslation('sales');
   const view = VIEWS.find((each) => each === route.params.view) ?? 'sales';
   return (
-    <LoadedScreen title={t(`views.${view}`)} source={useOwnEvent(route.params.eventId)}>
+    <WithEvent title={t(`views.${view}`)} source={useOwnEvent(route.params.eventId)}>
       {(event) => <EventFigures event={event} view={view} />}
-    </LoadedScreen>
+    </WithEvent>
   );
 }

@@ -46,7 +46,7 @@ export interface NearbyEventPages {
 
 type Cursor = [startAt: Date, endAt: Date, id: string];
 
-const FIRST_PAGE_SIZE = 10;
+const FIRST_PAGE_SIZE = 8;
 const PAGE_SIZE = 40;
 const STALE_TIME_MS = 30_000;
 

@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, EmptyState, Notice, Screen } from '../../../components';
-import { LoadedScreen } from '../../../components/layout/LoadedScreen';
 import { useNow } from '../../../provider/now';
 import { useEventTiers, useOwnEvent } from '../../../services/events/events';
 import { useEventSales } from '../../../services/sales/figures';
 import { useGuestRows } from '../../../services/sales/rows';
+import { WithEvent } from '../../events/WithEvent';
 import type { ScreenProps } from '../../navigation';
 import { SalesRowList } from '../../sales/orders/SalesRowList';
 import { AddGuestSheet } from './AddGuestSheet';
@@ -67,8 +67,8 @@ function GuestList({ event }: { event: LiveEvent }): ReactNode {
 export function GuestListScreen({ route }: ScreenProps<'GuestList'>): ReactNode {
   const { t } = useTranslation('door');
   return (
-    <LoadedScreen title={t('guests.title')} source={useOwnEvent(route.params.eventId)}>
+    <WithEvent title={t('guests.title')} source={useOwnEvent(route.params.eventId)}>
       {(event) => <GuestList event={event} />}
-    </LoadedScreen>
+    </WithEvent>
   );
 }

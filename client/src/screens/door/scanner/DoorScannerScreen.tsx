@@ -2,10 +2,10 @@ import { isDoorClosed, type LiveEvent } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../../components';
-import { LoadedScreen } from '../../../components/layout/LoadedScreen';
 import { useNow } from '../../../provider/now';
 import { useAttendance } from '../../../services/door/attendance';
 import { useEvent } from '../../../services/events/events';
+import { WithEvent } from '../../events/WithEvent';
 import type { ScreenProps } from '../../navigation';
 import { Door } from './Door';
 
@@ -27,8 +27,8 @@ function DoorIfOpen({ event }: { event: LiveEvent }): ReactNode {
 export function DoorScannerScreen({ route }: ScreenProps<'DoorScanner'>): ReactNode {
   const { t } = useTranslation('door');
   return (
-    <LoadedScreen title={t('title')} source={useEvent(route.params.eventId)}>
+    <WithEvent title={t('title')} source={useEvent(route.params.eventId)}>
       {(event) => <DoorIfOpen key={event.id} event={event} />}
-    </LoadedScreen>
+    </WithEvent>
   );
 }

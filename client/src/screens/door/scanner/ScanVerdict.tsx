@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '../../../components';
+import { useIsOnline } from '../../../provider/online';
 import type { Scan } from '../../../services/door/scans';
 import { SCAN_LOOKS } from './scanLooks';
 import { useScanText } from './useScanText';
@@ -12,9 +13,10 @@ const LONGEST_LARGE_TITLE = 13;
 export function ScanVerdict({ scan, timeZone }: { scan?: Scan; timeZone: string }): ReactNode {
   const { t } = useTranslation('door');
   const scanText = useScanText(timeZone);
-  const { fill, ink, icon } = SCAN_LOOKS[scan?.outcome ?? 'ready'];
-  const title = scan ? scanText.formatTitle(scan) : t('outcome.ready');
-  const detail = scan ? scanText.formatDetail(scan) : t('advice.ready');
+  const idleState = useIsOnline() ? 'ready' : 'offline';
+  const { fill, ink, icon } = SCAN_LOOKS[scan?.outcome ?? idleState];
+  const title = scan ? scanText.formatTitle(scan) : t(`outcome.${idleState}`);
+  const detail = scan ? scanText.formatDetail(scan) : t(`advice.${idleState}`);
   return (
     <View
       role="status"

@@ -24,6 +24,7 @@ const QUIET = { fill: 'bg-tint', tone: 'muted', ink: 'ink', haptic: null } as co
 
 export const SCAN_LOOKS = {
   ready: { ...QUIET, icon: 'qrcode-scan' },
+  offline: { ...DOUBT, icon: 'cloud-off-outline' },
   checking: { ...QUIET, icon: 'timer-sand' },
   undone: { ...QUIET, icon: 'undo-variant' },
   admitted: { ...GOOD, icon: 'check-circle' },
@@ -34,7 +35,7 @@ export const SCAN_LOOKS = {
   cancelled: { ...BAD, icon: 'cancel' },
   passedOn: { ...BAD, icon: 'account-arrow-right' },
   notATicket: { ...BAD, icon: 'close-circle' },
-} satisfies Record<Scan['outcome'] | 'ready', { icon: IconName }>;
+} satisfies Record<Scan['outcome'] | 'ready' | 'offline', { icon: IconName }>;
 
 export function playScanHaptic({ outcome }: Scan): void {
   const { haptic } = SCAN_LOOKS[outcome];

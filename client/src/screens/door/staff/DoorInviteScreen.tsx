@@ -18,7 +18,7 @@ export function DoorInviteScreen({ route }: ScreenProps<'DoorInvite'>): ReactNod
     { meta: { keepOffline: false } },
   );
   const join = useAction('door', 'join');
-  const isDead = invite.error !== null && !isPassing(invite.error);
+  const isInvalid = invite.error !== null && !isPassing(invite.error);
   const accept = (): void =>
     join.mutate(
       { eventId, token },
@@ -30,23 +30,28 @@ export function DoorInviteScreen({ route }: ScreenProps<'DoorInvite'>): ReactNod
       title={t('join.title')}
       footer={
         invite.data &&
-        !isDead && (
+        !isInvalid && (
           <Button needsNetwork label={t('join.accept')} isBusy={join.isPending} onPress={accept} />
         )
       }
     >
-      {isDead ? (
-        <EmptyState icon="link-off" title={t('join.gone')} body={errorText(invite.error)} />
+      {isInvalid ? (
+        <EmptyState
+          icon="link-off"
+          title={t('join.gone')}
+          body={errorText(invite.error)}
+          action={{ label: t('join.openShifts'), onPress: () => navigation.replace('DoorShifts') }}
+        />
       ) : (
         <Loaded source={invite} skeleton={<Skeleton heights={[320, 72]} />}>
           {(event) => (
             <>
-              <DoorEventCard event={event} />
               <Notice
                 icon="qrcode-scan"
                 title={t('join.asks', { name: event.promoterName })}
                 text={t('join.explains')}
               />
+              <DoorEventCard event={event} />
             </>
           )}
         </Loaded>

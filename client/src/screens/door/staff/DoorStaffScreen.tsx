@@ -14,11 +14,11 @@ import {
   Screen,
   Skeleton,
 } from '../../../components';
-import { LoadedScreen } from '../../../components/layout/LoadedScreen';
 import { useFormat } from '../../../locales/format';
 import { useAction } from '../../../services/core/actions';
 import { useDoorCrew } from '../../../services/door/staff';
 import { useOwnEvent } from '../../../services/events/events';
+import { WithEvent } from '../../events/WithEvent';
 import type { ScreenProps } from '../../navigation';
 import { useShare } from '../../useShare';
 import { InviteForm } from './InviteForm';
@@ -118,8 +118,8 @@ function DoorStaff({ event }: { event: LiveEvent }): ReactNode {
 export function DoorStaffScreen({ route }: ScreenProps<'DoorStaff'>): ReactNode {
   const { t } = useTranslation('door');
   return (
-    <LoadedScreen title={t('staff.title')} source={useOwnEvent(route.params.eventId)}>
+    <WithEvent title={t('staff.title')} source={useOwnEvent(route.params.eventId)}>
       {(event) => <DoorStaff event={event} />}
-    </LoadedScreen>
+    </WithEvent>
   );
 }

@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { askToConfirm, Button, Card, Pill, Text } from '../../../components';
+import { useIsOnline } from '../../../provider/online';
 import { useAction } from '../../../services/core/actions';
 import { EventSummary } from '../EventSummary';
 
 export function InvitationCard({ invitation }: { invitation: LineupInvitation }): ReactNode {
   const { t } = useTranslation('events');
+  const isOnline = useIsOnline();
   const answer = useAction('events', 'answerInvitation');
   const { eventId, state, title, promoterName: name } = invitation;
   const isSending = (accepts: boolean): boolean =>
@@ -30,7 +32,7 @@ export function InvitationCard({ invitation }: { invitation: LineupInvitation })
       <View className="flex-row gap-3">
         {state !== 'declined' && (
           <Button
-            needsNetwork
+            disabled={!isOnline}
             look="quiet"
             className="flex-1"
             label={t(state === 'accepted' ? 'invitations.leave' : 'invitations.decline')}
@@ -40,7 +42,7 @@ export function InvitationCard({ invitation }: { invitation: LineupInvitation })
         )}
         {state !== 'accepted' && (
           <Button
-            needsNetwork
+            disabled={!isOnline}
             look={state === 'invited' ? 'main' : 'quiet'}
             className="flex-1"
             label={t(state === 'invited' ? 'invitations.accept' : 'invitations.acceptAfterAll')}

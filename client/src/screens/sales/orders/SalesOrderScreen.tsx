@@ -14,6 +14,7 @@ import {
 } from '../../../components';
 import { LoadedScreen } from '../../../components/layout/LoadedScreen';
 import { useFormat } from '../../../locales/format';
+import { useIsOnline } from '../../../provider/online';
 import { useAnswer } from '../../../services/core/actions';
 import { useSalesRow } from '../../../services/sales/rows';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
@@ -25,6 +26,7 @@ function SalesOrder({ row }: { row: SalesRow }): ReactNode {
   const format = useFormat();
   const navigation = useAppNavigation();
   const order = useAnswer('sales', 'orderTickets', { orderId: row.id });
+  const isOnline = useIsOnline();
   const refund = useRefund(row);
   const kind = row.cents > 0 ? 'paid' : 'free';
   const name = row.buyerName ?? t('orders.formerUser');
@@ -39,7 +41,7 @@ function SalesOrder({ row }: { row: SalesRow }): ReactNode {
         look="link"
         className="-mr-4"
         label={t(`order.${kind}.one`)}
-        disabled={refund.isPending}
+        disabled={refund.isPending || !isOnline}
         onPress={() => refund.start([ticket])}
       />
     );
