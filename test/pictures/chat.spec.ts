@@ -40,3 +40,25 @@ test('the support desk', async ({ open }) => {
     await capture(page, `console-${section.split('&')[0]}`);
   }
 });
+
+test('chat and support on a small phone, in German', async ({ open }) => {
+  const device = { locale: 'de-DE', viewport: { width: 320, height: 640 } };
+  const member = await open(LOGINS.member.id, '/inbox', device);
+  await member.getByRole('button', { name: /Nova Reyes/ }).click();
+  await member.getByRole('textbox').fill('Super, dann schicke ich dir morgen die fünf Lieder.');
+  await capture(member, 'chat-small-de');
+
+  const agent = await open(LOGINS.admin.id, '/support-inbox', device);
+  await agent.getByRole('button', { name: /Juno Vale/ }).click();
+  await capture(agent, 'support-inbox-chat-small-de');
+  await agent.goto(`/look-up/${LOGINS.entertainer.id}`);
+  await expect(agent.getByText('Dabei seit')).toBeVisible();
+  await capture(agent, 'look-up-small-de');
+  await agent.goto('/admin');
+  const idChecks = agent.getByRole('button', { name: /^Ausweisprüfung.*offen/ });
+  await expect(idChecks).toBeVisible();
+  await capture(agent, 'console-small-de');
+  await idChecks.click();
+  await agent.getByRole('button', { name: /^Omar Whitfield/ }).click();
+  await capture(agent, 'console-id-check-small-de');
+});

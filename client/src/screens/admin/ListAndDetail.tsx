@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState } from '../../components';
+import { EmptyState } from '../../components';
 import { ConsolePage } from './ConsolePage';
 import type { SectionProps } from './ConsoleSection';
 import { QueueList, type QueueListProps } from './QueueList';
@@ -37,35 +37,21 @@ export function ListAndDetail<Item extends { id: string }>({
     );
   };
 
-  if (isDesk)
-    return (
-      <View className="flex-1 flex-row">
-        <View className="w-[380px]">
-          <QueueList {...list} />
-        </View>
-        {selectedId
-          ? renderPane(selectedId)
-          : items.length > 0 && (
-              <EmptyState
-                icon="cursor-default-click-outline"
-                tone="muted"
-                title={t('choose.title')}
-                body={t('choose.body')}
-              />
-            )}
-      </View>
-    );
-  if (!selectedId) return <QueueList {...list} />;
+  if (!isDesk) return selectedId ? renderPane(selectedId) : <QueueList {...list} />;
   return (
-    <>
-      <Button
-        look="link"
-        icon="arrow-left"
-        className="self-start"
-        label={t('backToList')}
-        onPress={() => onSelect(undefined)}
-      />
-      {renderPane(selectedId)}
-    </>
+    <View className="flex-1 flex-row">
+      <View className="w-[352px]">
+        <QueueList {...list} />
+      </View>
+      {selectedId ? renderPane(selectedId) : null}
+      {!selectedId && items.length > 0 && (
+        <EmptyState
+          icon="cursor-default-click-outline"
+          tone="muted"
+          title={t('choose.title')}
+          body={t('choose.body')}
+        />
+      )}
+    </View>
   );
 }

@@ -33,7 +33,7 @@ export function SupportScreen({ route }: ScreenProps<'Support'>): ReactNode {
       title={t('title')}
       scrolls={false}
       actions={
-        conversation && (
+        conversation !== null && (
           <IconButton
             icon="help-circle-outline"
             label={t('questions.title')}
@@ -54,14 +54,16 @@ export function SupportScreen({ route }: ScreenProps<'Support'>): ReactNode {
         </>
       }
     >
-      <View className="px-4 pb-1">
-        <Notice
-          icon="face-agent"
-          text={t(`state.${conversation?.supportState ?? 'new'}`, {
-            name: conversation?.agentName ?? t('title'),
-          })}
-        />
-      </View>
+      {conversation !== undefined && (
+        <View className="px-4 pb-1">
+          <Notice
+            icon="face-agent"
+            text={t(`state.${conversation?.supportState ?? 'new'}`, {
+              name: conversation?.agentName ?? t('title'),
+            })}
+          />
+        </View>
+      )}
       <MessageList
         messages={messages}
         outbox={outbox}

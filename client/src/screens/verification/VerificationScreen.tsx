@@ -5,12 +5,11 @@ import { View } from 'react-native';
 import {
   Card,
   EmptyState,
+  ErrorNotice,
   ListGroup,
   ListRow,
-  Loaded,
   Notice,
   Screen,
-  Skeleton,
   Text,
 } from '../../components';
 import { useFormat } from '../../locales/format';
@@ -91,7 +90,8 @@ export function VerificationScreen(): ReactNode {
   const format = useFormat();
   const { verification, verifiedAt } = useAccount();
   const latest = useOwnSubmission();
-  const status = latest.data?.[0]?.isRevoked ? 'revoked' : verification;
+  const submission = latest.data?.[0];
+  const status = submission?.isRevoked ? 'revoked' : verification;
   const date = verifiedAt && format.date(verifiedAt, undefined, { dateStyle: 'long' });
   return (
     <Screen title={t('title')} footer={<VerificationFooter />}>
@@ -102,9 +102,8 @@ export function VerificationScreen(): ReactNode {
           body={t(`status.${status}.body`, { date })}
         />
       </View>
-      <Loaded source={latest} skeleton={<Skeleton heights={[130]} />}>
-        {([submission]) => <Details submission={submission} />}
-      </Loaded>
+      <ErrorNotice error={latest.error} />
+      <Details submission={submission} />
       <Notice
         icon="lock"
         text={t(

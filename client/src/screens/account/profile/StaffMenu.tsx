@@ -14,7 +14,7 @@ export function StaffMenu(): ReactNode {
       <ListRow
         icon="forum"
         title={t('admin:sections.support')}
-        value={count ? t('menu.waitingChats', { count }) : undefined}
+        value={count ? t('admin:waitingCount', { count }) : undefined}
         onPress={() => navigate('SupportInbox')}
       />
       <ListRow

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ErrorNotice, Screen, Text } from '../../../components';
+import { useIsOnline } from '../../../provider/online';
 import { useRuntime } from '../../../provider/runtime';
 import { useProviderSignIn } from '../../../services/account/providerSignIn';
 import { LegalLinks } from '../legal/LegalLinks';
@@ -11,6 +12,7 @@ import { StagePicture } from './StagePicture';
 export function WelcomeScreen({ navigation }: SignInProps<'Welcome'>): ReactNode {
   const { t } = useTranslation('account');
   const { identityProviders = [] } = useRuntime().ports;
+  const isOnline = useIsOnline();
   const signIn = useProviderSignIn();
   return (
     <Screen header={null} offlineText={t('welcome.offline')}>
@@ -50,7 +52,7 @@ export function WelcomeScreen({ navigation }: SignInProps<'Welcome'>): ReactNode
           icon={provider.name}
           label={t(`welcome.${provider.name}`)}
           isBusy={signIn.isPending && signIn.variables === provider}
-          needsNetwork
+          disabled={!isOnline}
           onPress={() => signIn.mutate(provider)}
         />
       ))}
