@@ -17,7 +17,9 @@ let sample;
 test.beforeAll(async ({ world }) => {
   sample = await buildSample(world);
 });
-test.describe.configure({ timeout: 900_000 });
+test.describe.configure({ mode: 'parallel', timeout: 900_000 });
+
+const waitUntilSignedIn = (page) => page.getByRole('tab', { name: 'Entdecken' }).waitFor();
 
 async function captureState(page, state, [route, , path]) {
   const section = /(?:view|section)=(\w+)/.exec(path)?.[1];
@@ -57,7 +59,7 @@ for (const person of PEOPLE) {
 
     test('loaded, then offline', async ({ open }) => {
       const page = await open(sample.ids[person], '/profile', GERMAN_DEVICE);
-      await waitUntilLoaded(page);
+      await waitUntilSignedIn(page);
       for (const visit of listVisits()) {
         await page.goto(visit[2]);
         await waitUntilLoaded(page);
@@ -103,7 +105,7 @@ for (const person of PEOPLE) {
 test('empty', async ({ world, open }) => {
   const newUser = await addPerson(world, { roles: ['member', 'entertainer', 'promoter'] });
   const page = await open(newUser.id, '/profile', GERMAN_DEVICE);
-  await waitUntilLoaded(page);
+  await waitUntilSignedIn(page);
   const visitsWithoutIds = sampleVisits(sample).filter(
     ([, who, path]) => who !== 'admin' && /^[a-z/-]+$/.test(path),
   );
