@@ -74,7 +74,7 @@ export function sampleVisits({
     ['SupportInbox', 'admin', '/support-inbox', 'Answered'],
     ['AgentChat', 'admin', `/support-inbox/${supportConversationId(ids.customer)}`, 'my receipt'],
     ['LookUp', 'admin', `/look-up/${ids.customer}`, 'Afterglow'],
-    ['Admin', 'admin', '/admin', 'Waiting for you'],
+    ['Admin', 'admin', '/admin', 'waiting'],
     ['Admin', 'admin', '/admin?section=support', 'Answered'],
     ['Admin', 'admin', '/admin?section=verification', 'Approved'],
     ['Admin', 'admin', '/admin?section=disputes', 'Disputes'],

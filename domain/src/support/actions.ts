@@ -14,6 +14,8 @@ export interface Evidence {
 }
 
 export const MAX_LOOK_UP_LENGTH = 320;
+/** Of bookings, and of orders. */
+export const MAX_LOOK_UP_RESULTS = 20;
 
 export type AccountSummary = Pick<
   User,

@@ -1,4 +1,10 @@
-import { idSchema, type AccountSummary, type Findings, type User } from '@footlight/domain';
+import {
+  idSchema,
+  MAX_LOOK_UP_RESULTS,
+  type AccountSummary,
+  type Findings,
+  type User,
+} from '@footlight/domain';
 import { audit } from '../../core/audit';
 import type { Context } from '../../core/context';
 import type { Handler } from '../../core/feature';
@@ -6,7 +12,6 @@ import { requireRole } from '../../core/guards';
 import { find, list } from '../../core/read';
 
 const NO_FINDINGS: Findings = { user: null, bookings: [], orders: [] };
-const MAX_RESULTS = 20;
 
 function summarizeAccount(user: User): AccountSummary {
   const { id, displayName, email, avatarKey, roles, verification, createdAt } = user;
@@ -17,8 +22,8 @@ async function collectFindings(context: Context, user: User): Promise<Findings> 
   const ownBookings = context.collection('bookings').where('partyIds', 'array-contains', user.id);
   const ownOrders = context.collection('orders').where('buyerId', '==', user.id);
   const [bookings, orders] = await Promise.all([
-    list(ownBookings.orderBy('startAt', 'desc').limit(MAX_RESULTS)),
-    list(ownOrders.orderBy('createdAt', 'desc').limit(MAX_RESULTS)),
+    list(ownBookings.orderBy('startAt', 'desc').limit(MAX_LOOK_UP_RESULTS)),
+    list(ownOrders.orderBy('createdAt', 'desc').limit(MAX_LOOK_UP_RESULTS)),
   ]);
   return { user: summarizeAccount(user), bookings, orders };
 }

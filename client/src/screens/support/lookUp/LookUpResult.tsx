@@ -1,8 +1,8 @@
-import type { Booking, Order } from '@footlight/domain';
+import { MAX_LOOK_UP_RESULTS, type Booking, type Order } from '@footlight/domain';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Icon, ListGroup, ListRow, Loaded, Pill } from '../../../components';
+import { EmptyState, Icon, ListGroup, ListRow, Loaded, Pill, Text } from '../../../components';
 import { useFormat } from '../../../locales/format';
 import { useLookUp } from '../../../services/support/lookUp';
 import { BookingStatePill } from '../../bookings/BookingStatePill';
@@ -18,7 +18,7 @@ function BookingRow({ booking }: { booking: Booking }): ReactNode {
   return (
     <ListRow
       title={`${getPartyName(booking, 'customer')} · ${getPartyName(booking, 'entertainer')}`}
-      subtitle={`${format.span(booking, booking.timeZone)} · ${total}`}
+      subtitle={`${format.date(booking.startAt, booking.timeZone)} · ${total}`}
       trailing={
         <>
           <BookingStatePill state={booking.state} />
@@ -35,10 +35,7 @@ function OrderRow({ order }: { order: Order }): ReactNode {
   const format = useFormat();
   const { navigate } = useAppNavigation();
   const isPaid = order.state === 'paid';
-  const details = [
-    format.dateTime(order.createdAt),
-    format.money(order.totalCents, order.currency),
-  ];
+  const details = [format.date(order.createdAt), format.money(order.totalCents, order.currency)];
   if (isPaid && order.refundedQty > 0) details.push(t('refunded', { count: order.refundedQty }));
   return (
     <ListRow
@@ -76,6 +73,9 @@ export function LookUpResult({ text }: { text: string }): ReactNode {
                 <OrderRow key={order.id} order={order} />
               ))}
             </ListGroup>
+          )}
+          {[bookings, orders].some(({ length }) => length === MAX_LOOK_UP_RESULTS) && (
+            <Text variant="caption">{t('lookUp.truncated', { max: MAX_LOOK_UP_RESULTS })}</Text>
           )}
           {!user && bookings.length + orders.length === 0 && (
             <EmptyState icon="magnify-close" title={t('lookUp.nothing')} body={t('lookUp.hint')} />
