@@ -1,5 +1,6 @@
 import { showReference } from '@footlight/domain';
 import { expect, test } from '../support/browser';
+import { copySharedUrl } from '../support/clipboard';
 import { addPerson } from '../../dev/world/people';
 import { passOn } from '../../dev/world/tickets';
 import { addSoldNight, refundAsPromoter } from '../support/sales';
@@ -75,9 +76,7 @@ test('invited staff admit a guest by name until they are removed', async ({ worl
   await button(promoter, 'Back').click();
   await button(promoter, 'Door staff').click();
   await promoter.getByLabel('Who are you inviting?').fill('Theo');
-  await button(promoter, 'Create invitation link').click();
-  await expect(promoter.getByText('Link copied')).toBeVisible();
-  const link = await promoter.evaluate(() => navigator.clipboard.readText());
+  const link = await copySharedUrl(button(promoter, 'Create invitation link'));
 
   const door = await open(helper.id, new URL(link).pathname);
   await button(door, 'Join the door staff').click();

@@ -6,6 +6,7 @@ import { announceEventChange } from '../../server/src/features/tickets/announceE
 import { unwindEvent } from '../../server/src/features/tickets/unwindEvent';
 import { expect, test } from '../support/browser';
 import { payAtProvider } from '../support/checkout';
+import { copySharedUrl } from '../support/clipboard';
 import { addSoldNight } from '../support/sales';
 import { testStack } from '../support/testStack';
 
@@ -166,10 +167,8 @@ test('a free ticket is issued at once, and a friend claims it by link', async ({
   await button(page, 'Get 1 free ticket').click();
   await button(page, 'Show my ticket').click();
   const reference = await shown(page, 'Door reference').innerText();
-  await button(page, /Send to a friend/).click();
-  await expect(shown(page, 'Link copied')).toBeVisible();
+  const link = await copySharedUrl(button(page, /Send to a friend/));
 
-  const link = await page.evaluate(() => navigator.clipboard.readText());
   const friend = await open(other, link);
   await expect(heading(friend, 'Priya Nair sent you a ticket')).toBeVisible();
   await button(friend, 'Claim the ticket').click();

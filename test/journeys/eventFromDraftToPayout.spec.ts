@@ -11,6 +11,7 @@ import { payoutRef } from '../../server/src/features/payments/payouts';
 import { sendPayout } from '../../server/src/features/payments/sendPayout';
 import { nearestCity } from '../../server/src/features/places/cities';
 import { expect, test } from '../support/browser';
+import { copySharedUrl } from '../support/clipboard';
 import { startSignUp } from '../support/gigJourney';
 import { addIdentityPhotos, chooseFiles, press, shown, typeIn } from '../support/studio';
 
@@ -80,9 +81,7 @@ test('a new promoter runs an event from draft to payout', async ({ world, open }
     await press(page, /Delta After Dark/);
     await press(page, 'Preview and publish');
     await press(page, 'Publish');
-    await press(page, 'Share event');
-    await expect(shown(page, 'Link copied')).toBeVisible();
-    const eventUrl = await page.evaluate(() => navigator.clipboard.readText());
+    const eventUrl = await copySharedUrl(page.getByRole('button', { name: 'Share event' }));
     return load(world.collection('events').doc(eventUrl.split('/').at(-1)));
   });
 

@@ -4,6 +4,7 @@ import { addPerson } from '../../dev/world/people';
 import { nearestCity } from '../../server/src/features/places/cities';
 import { expect, test } from '../support/browser';
 import { payAtProvider } from '../support/checkout';
+import { copySharedUrl } from '../support/clipboard';
 import { startSignUp } from '../support/gigJourney';
 import { press, shown } from '../support/studio';
 
@@ -22,15 +23,9 @@ async function signUpAsMember(page, world, name) {
   await press(page, "I'll do it later");
 }
 
-const getTicketRow = (page, position) =>
-  page.getByRole('group', { name: `Ticket ${position} of 4` });
-
-async function copyClaimUrl(page, position) {
-  const readClipboard = () => page.evaluate(() => navigator.clipboard.readText());
-  await page.evaluate(() => navigator.clipboard.writeText(''));
-  await press(getTicketRow(page, position), 'Send');
-  await expect.poll(readClipboard).toContain('/claim/');
-  return readClipboard();
+function copyClaimUrl(page, position) {
+  const row = page.getByRole('group', { name: `Ticket ${position} of 4` });
+  return copySharedUrl(row.getByRole('button', { name: 'Send' }));
 }
 
 async function readDoorReference(page) {

@@ -15,17 +15,21 @@ test.use({ launchOptions: camera.launchOptions });
 
 test('the door', async ({ world, open }) => {
   const visitor = await addPerson(world, { displayName: 'Lena Fox' });
-  await buyTickets(world, visitor.id, (await tiersOf(world, eventId))[0]);
+  await buyTickets(world, visitor.id, (await tiersOf(world, eventId))[0], 2);
   const holder = await open(visitor.id, `/tickets/${eventId}`, IN_AUSTIN);
-  await camera.show(await holder.getByRole('img', { name: /QR code/ }).screenshot(), {
+  await camera.show(await holder.getByRole('img', { name: 'QR code, ticket 1' }).screenshot(), {
     heldSeconds: 2,
     awaySeconds: 0,
   });
 
   const { token } = await inviteToDoor(world, { id: eventId, promoterId: LOGINS.promoter.id });
-  await holder.goto(`/door/${eventId}/join/${token}`);
-  await expect(holder.getByRole('button', { name: 'Join the door staff' })).toBeVisible();
-  await capture(holder, 'door-invitation');
+  const invitee = await open(
+    (await addPerson(world)).id,
+    `/door/${eventId}/join/${token}`,
+    IN_AUSTIN,
+  );
+  await expect(invitee.getByRole('button', { name: 'Join the door staff' })).toBeVisible();
+  await capture(invitee, 'door-invitation');
 
   const page = await open(LOGINS.doorStaff.id, '/door', IN_AUSTIN);
   await expect(page.getByRole('heading', { name: 'Open Decks' })).toBeVisible();

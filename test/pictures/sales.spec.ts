@@ -22,7 +22,7 @@ for (const [suffix, device] of [
 
     await page.goto(`/promoter/events/${EVENT_IDS.afterglow}/sales`);
     await shoot('sales', / × /);
-    await page.getByRole('button', { name: /By hour|Pro Stunde/ }).click();
+    await page.getByRole('button', { name: /Show hours|Stunden zeigen/ }).click();
     await shoot('sales-by-hour', 'Balcony');
     await page.getByText(/^(Payout|Auszahlung)$/).scrollIntoViewIfNeeded();
     await shoot('sales-payout', / × /);

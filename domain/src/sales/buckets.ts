@@ -1,5 +1,4 @@
 import { after, HOUR, MINUTE, minuteIn } from '../core';
-import type { Counters } from './records';
 
 export const QUARTER_HOUR = 15 * MINUTE;
 
