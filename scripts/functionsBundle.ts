@@ -6,17 +6,17 @@ import { fromRoot } from './root';
 const EXTERNAL = ['firebase-admin', 'firebase-functions'] as const;
 
 /** Deployment uploads no sibling workspace, so everything but Firebase goes into one file. */
-export function prepareFunctionsBundle(entry: string, folder: string): BuildOptions {
+export function prepareFunctionsBundle(entry: string, outputDirectory: string): BuildOptions {
   const dependencies = Object.fromEntries(
     EXTERNAL.map((name) => [name, server.dependencies[name]]),
   );
   const manifest = { name: 'footlight-functions', private: true, main: 'index.js', dependencies };
-  mkdirSync(fromRoot(folder), { recursive: true });
-  writeFileSync(fromRoot(folder, 'package.json'), JSON.stringify(manifest, null, 2));
+  mkdirSync(fromRoot(outputDirectory), { recursive: true });
+  writeFileSync(fromRoot(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));
   return {
     absWorkingDir: fromRoot(),
     entryPoints: [entry],
-    outfile: fromRoot(folder, 'index.js'),
+    outfile: fromRoot(outputDirectory, 'index.js'),
     bundle: true,
     platform: 'node',
     format: 'cjs',

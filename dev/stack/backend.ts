@@ -1,25 +1,24 @@
 import { context as watchBundle } from 'esbuild';
 import { setTimeout } from 'node:timers/promises';
 import { prepareFunctionsBundle } from '../../scripts/functionsBundle';
-import { createContext, type Context } from '../../server/src/core/context';
-import { sweep } from '../../server/src/jobs/sweep';
-import type { Addresses } from '../addresses';
-import { devSettings } from '../functions/settings';
+import { addressesFrom, type Addresses } from '../addresses';
 import { startStandInServer } from '../standIns/server';
 import { connectToEmulators } from './emulatorApp';
 import { startEmulators } from './emulators';
 import type { Lifetime } from './lifetime';
 
-const SWEEP_EVERY_MS = 5000;
-const WORTH_SHOWING = /"severity":"ERROR"|Error\b|ERROR/;
+const SWEEP_INTERVAL_MS = 5000;
+const ERROR_LINE = /"severity":"ERROR"|Error\b|ERROR/;
 
-function sweepOnTimer(lifetime: Lifetime, context: Context): void {
+/** Sweeps inside the Functions emulator, so that an edited job reloads like any function. */
+function startSweepTimer(lifetime: Lifetime, sweepUrl: string): void {
   let isStopped = false;
   lifetime.own({ stop: async () => void (isStopped = true) });
   void (async () => {
     while (!isStopped) {
-      await sweep(context);
-      await setTimeout(SWEEP_EVERY_MS);
+      // A reload cuts a request off, and the next one catches up.
+      await fetch(sweepUrl, { method: 'POST' }).catch(() => undefined);
+      await setTimeout(SWEEP_INTERVAL_MS);
     }
   })();
 }
@@ -30,26 +29,27 @@ export async function startBackend(
   addresses: Addresses,
   dataFolder?: string,
 ): Promise<{ startSweep(): void }> {
-  const functionsFolder = `.local/functions-${addresses.port('app')}`;
+  // Not under .local: the emulator's watcher ignores any path with a segment that starts with a dot.
+  const functionsDirectory = `dev/functions/dist/${addresses.port('app')}`;
   const bundler = await watchBundle(
-    prepareFunctionsBundle('dev/functions/index.ts', functionsFolder),
+    prepareFunctionsBundle('dev/functions/index.ts', functionsDirectory),
   );
   lifetime.own({ stop: () => bundler.dispose() });
   await bundler.rebuild();
   await bundler.watch();
 
   const app = connectToEmulators(addresses);
-  const { standIns } = lifetime.own(await startStandInServer({ addresses, app, dataFolder }));
+  lifetime.own(await startStandInServer({ addresses, app, dataFolder }));
   const emulators = lifetime.own(
     startEmulators({
       addresses,
-      functionsFolder,
+      functionsDirectory,
       dataFolder: dataFolder && `${dataFolder}/emulators`,
-      onLine: (line) => WORTH_SHOWING.test(line) && console.error(line),
+      onLine: (line) => ERROR_LINE.test(line) && console.error(line),
     }),
   );
   await emulators.ready;
   void emulators.exited.then(() => lifetime.end(1));
-  const context = createContext({ app, ports: standIns, settings: devSettings(addresses) });
-  return { startSweep: () => sweepOnTimer(lifetime, context) };
+  const sweepUrl = addressesFrom(addresses.port('app')).functionUrl('runSweep');
+  return { startSweep: () => startSweepTimer(lifetime, sweepUrl) };
 }

@@ -7,7 +7,7 @@ import { startChild, type Child } from './child';
 export interface EmulatorOptions {
   addresses: Addresses;
   /** Without it, only Auth and Firestore start. */
-  functionsFolder?: string;
+  functionsDirectory?: string;
   /** Where data is kept between runs. */
   dataFolder?: string;
   onLine?(line: string): void;
@@ -18,7 +18,7 @@ export function listenHost(addresses: Addresses): string {
 }
 
 /** The CLI takes ports only from a config file, and that file must be at the root. */
-function writeConfig({ addresses, functionsFolder }: EmulatorOptions): string {
+function writeConfig({ addresses, functionsDirectory }: EmulatorOptions): string {
   const at = (service: ServiceName, host = LOOPBACK): object => ({
     host,
     port: addresses.port(service),
@@ -34,7 +34,7 @@ function writeConfig({ addresses, functionsFolder }: EmulatorOptions): string {
     eventarc: at('eventarc'),
     tasks: at('tasks'),
   };
-  const functions = functionsFolder && { ...template.functions, source: functionsFolder };
+  const functions = functionsDirectory && { ...template.functions, source: functionsDirectory };
   const file = fromRoot(`.firebase.${addresses.port('app')}.json`);
   writeFileSync(file, JSON.stringify({ ...template, functions, emulators }));
   return file;
@@ -52,10 +52,10 @@ function writeCliHome(addresses: Addresses): string {
 }
 
 export function startEmulators(options: EmulatorOptions): Child {
-  const { addresses, functionsFolder, dataFolder, onLine } = options;
+  const { addresses, functionsDirectory, dataFolder, onLine } = options;
   const config = writeConfig(options);
   const home = writeCliHome(addresses);
-  const only = functionsFolder ? 'auth,firestore,functions' : 'auth,firestore';
+  const only = functionsDirectory ? 'auth,firestore,functions' : 'auth,firestore';
   if (dataFolder) mkdirSync(dataFolder, { recursive: true });
   const keep = dataFolder ? ['--import', dataFolder, '--export-on-exit'] : [];
   const child = startChild(
