@@ -47,7 +47,7 @@ test('bookings and tickets are listed, exported, kept offline and dropped when c
   await page.reload();
   await expect(entry(page, /2 tickets.*Leap Night/)).toBeVisible();
   await page.context().setOffline(true);
-  await expect(page.getByText('This is your saved calendar.')).toBeVisible();
+  await expect(page.getByText("You're offline.")).toBeVisible();
   await entry(page, /Leap Night/).click();
   await expect(page).toHaveURL(new RegExp(`/tickets/${event.id}`));
 });

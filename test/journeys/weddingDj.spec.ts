@@ -12,7 +12,6 @@ import { payAtProvider } from '../support/checkout';
 import { backdateBooking, findDayNextMonth, startSignUp } from '../support/gigJourney';
 import { press, shown, typeIn } from '../support/studio';
 
-// No other test lists acts in this city.
 const SAVANNAH = requireCity('4221552');
 const SATURDAY = 6;
 
@@ -20,7 +19,9 @@ let weddingDj;
 let fridayDj;
 
 async function addListedDj(world, plan, rosterIndex) {
-  const act = await addAct(world, { city: SAVANNAH, ...plan });
+  // The suffix tells apart the acts of repeats that run in parallel.
+  const stageName = `${plan.stageName} ${test.info().parallelIndex}`;
+  const act = await addAct(world, { ...plan, city: SAVANNAH, stageName });
   const gallery = await drawGallery(
     world,
     { ...AUSTIN_ACTS[rosterIndex], id: act.id },
@@ -89,8 +90,10 @@ test('a new member hires a DJ for a wedding and reviews the gig', async ({ world
         .last()
         .click();
     await dayCell.click();
-    await expect(page.getByRole('link')).toHaveText([/Marsh Lights.*free on.*\$1,200/]);
-    await page.getByRole('link').click();
+    const card = page.getByRole('link', { name: weddingDj.stageName });
+    await expect(card).toHaveText(/free on.*\$1,200/);
+    await expect(page.getByRole('link', { name: fridayDj.stageName })).toHaveCount(0);
+    await card.click();
     await expect(shown(page, 'Wedding, full evening')).toBeVisible();
   });
 

@@ -18,7 +18,7 @@ export function CalendarScreen(): ReactNode {
       isTab
       scrolls={false}
       title={t('common:tabs.Calendar')}
-      offlineText={t('offline')}
+
       actions={
         <IconButton
           look="surface"

@@ -46,14 +46,17 @@ export function SavedActsScreen(): ReactNode {
   return (
     <Screen title={t('saved.title')} scrolls={false}>
       <Loaded source={saved} skeleton={<Skeleton heights={[270, 270]} className="px-4" />}>
-        {({ acts }) => (
-          <LongList
-            data={acts.filter(({ id }) => savedActIds.includes(id))}
-            renderItem={({ item }) => <ActCard act={item} />}
-            ListEmptyComponent={unlistedIds.length > 0 ? null : empty}
-            ListFooterComponent={unlistedIds.length > 0 ? unlisted : null}
-          />
-        )}
+        {({ acts }) => {
+          const listedActs = acts.filter(({ id }) => savedActIds.includes(id));
+          if (listedActs.length === 0 && unlistedIds.length === 0) return empty;
+          return (
+            <LongList
+              data={listedActs}
+              renderItem={({ item }) => <ActCard act={item} />}
+              ListFooterComponent={unlistedIds.length > 0 ? unlisted : null}
+            />
+          );
+        }}
       </Loaded>
     </Screen>
   );

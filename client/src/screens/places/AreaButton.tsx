@@ -18,9 +18,9 @@ export function AreaButton({ radiusKm = DEFAULT_RADIUS_KM }: { radiusKm?: number
         onPress={() => setIsOpen(true)}
         className="min-h-11 max-w-[48%] justify-center"
       >
-        <View className="min-h-9 flex-row items-center gap-1 rounded-full bg-surface pl-2.5 pr-3.5">
+        <View className="min-h-9 flex-row items-center gap-1 rounded-full bg-surface py-1 pl-2.5 pr-3.5">
           <Icon name="map-marker" size={17} tone="accent-ink" />
-          <Text variant="label" numberOfLines={1} className="shrink">
+          <Text variant="label" numberOfLines={2} className="shrink">
             {area}
           </Text>
         </View>

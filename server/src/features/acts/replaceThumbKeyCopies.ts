@@ -1,6 +1,7 @@
-import { FieldPath, type CollectionReference } from 'firebase-admin/firestore';
+import type { CollectionReference } from 'firebase-admin/firestore';
 import type { Context } from '../../core/context';
 import { find, pagesOf } from '../../core/read';
+import { replaceParticipantPicture } from '../chat/replaceParticipantPicture';
 
 interface Replacement {
   actId: string;
@@ -10,7 +11,7 @@ interface Replacement {
 
 async function replaceInField<Stored extends { id: string }>(
   collection: CollectionReference<Stored>,
-  field: string | FieldPath,
+  field: string,
   { oldKey, newKey }: Replacement,
 ): Promise<void> {
   for await (const page of pagesOf(collection.where(field, '==', oldKey))) {
@@ -48,11 +49,11 @@ export async function replaceThumbKeyCopies(
   context: Context,
   replacement: Replacement,
 ): Promise<void> {
-  const participantPicture = new FieldPath('people', replacement.actId, 'pictureKey');
+  const { actId, oldKey, newKey } = replacement;
   await Promise.all([
     replaceInField(context.collection('bookings'), 'actThumbKey', replacement),
     replaceInField(context.collection('lineupInvitations'), 'thumbKey', replacement),
-    replaceInField(context.collection('conversations'), participantPicture, replacement),
+    replaceParticipantPicture(context, actId, oldKey, newKey),
     replaceInLineups(context, replacement),
   ]);
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Picture, Screen, Text } from '../../../components';
+import { Button, Picture, Screen, Skeleton, Text } from '../../../components';
 import { useAppNavigation } from '../../navigation';
 import { Checklist } from './Checklist';
 import { useChecklist } from './useChecklist';
@@ -22,7 +22,7 @@ export function FirstVisit(): ReactNode {
         </Text>
         <Text tone="white">{t('start.body')}</Text>
       </Picture>
-      {tasks && <Checklist tasks={tasks} />}
+      {tasks ? <Checklist tasks={tasks} /> : <Skeleton heights={[26, 420]} />}
     </Screen>
   );
 }

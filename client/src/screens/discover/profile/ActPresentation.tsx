@@ -106,7 +106,7 @@ export function ActPresentation({
           <Text>{maskContacts(act.bio, act.baseCity.country)}</Text>
         </>
       )}
-      <FreeDays act={act} services={services.data} onChoose={(day) => request({ day })} />
+      <FreeDays act={act} onChoose={(day) => request({ day })} />
       <ActEvents actId={act.id} />
       <ActReviews act={act} />
       {!isOwn && (

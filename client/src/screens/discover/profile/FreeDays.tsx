@@ -1,45 +1,38 @@
-import {
-  canPlayOn,
-  dayIn,
-  type Day,
-  type EntertainerProfile,
-  type Service,
-} from '@footlight/domain';
+import { canPlayOn, dayIn, type Day, type EntertainerProfile } from '@footlight/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, MonthGrid, Notice, Skeleton, Text } from '../../../components';
 import { useNow } from '../../../provider/now';
-import { usePublicSchedule } from '../../../services/discover/profile';
+import { useOffer } from '../../../services/bookings/offer';
 
 interface Props {
   act: EntertainerProfile;
-  services: Service[] | undefined;
+
   onChoose(day: Day): void;
 }
 
-export function FreeDays({ act, services = [], onChoose }: Props): ReactNode {
+export function FreeDays({ act, onChoose }: Props): ReactNode {
   const { t } = useTranslation('discover');
   const now = useNow();
   const today = dayIn(now, act.baseCity.timeZone);
   const [month, setMonth] = useState(today);
-  const schedule = usePublicSchedule(act.id);
-  const hasNoHours = schedule.data?.rules.length === 0;
+  const offer = useOffer(act);
   return (
     <>
       <Text variant="section">{t('days.title')}</Text>
       <Loaded
-        source={hasNoHours ? { ...schedule, data: null } : schedule}
+        source={offer}
         skeleton={<Skeleton heights={[320]} />}
         empty={<Notice icon="calendar-blank-outline" text={t('days.empty')} />}
       >
-        {(hours) => (
+        {({ schedule, services }) => (
           <>
             <MonthGrid
               month={month}
               onMonthChange={setMonth}
               earliest={today}
               lookOf={(day) =>
-                canPlayOn(hours, services, day, now)
+                canPlayOn(schedule, services, day, now)
                   ? { isHighlighted: true, note: t('days.free') }
                   : { isDisabled: true, isStruck: day >= today, note: t('days.taken') }
               }
