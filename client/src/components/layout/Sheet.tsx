@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,23 +19,22 @@ interface Props extends PropsWithChildren {
 
 const BOTTOM_PADDING = 16;
 
-/** Render a second sheet among the first's children: iOS presents no modal over a sibling. */
-export function Sheet({ title, isOpen, onClose, footer, children }: Props): ReactNode {
+function OpenSheet({ title, onClose, footer, children }: Omit<Props, 'isOpen'>): ReactNode {
   const { t } = useTranslation();
   const { variables } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = Math.max(0, insets.bottom - BOTTOM_PADDING);
-  // A modal would also cover a screen that a link or a push opens over its own.
-  const shouldPresent = useIsScreenFocused() && isOpen;
-  // Lags by one commit, so that a sibling that the same tap closes is dismissed first.
-  const canPresent = useDeferredValue(shouldPresent, false);
+  const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
     // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
-    if (shouldPresent) Keyboard.dismiss();
-  }, [shouldPresent]);
+    Keyboard.dismiss();
+    // Waits a frame, so that iOS first dismisses a sibling that the same tap closed.
+    const frame = requestAnimationFrame(() => setIsReady(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
 
-  if (!shouldPresent || !canPresent) return null;
+  if (!isReady) return null;
   return (
     <Modal
       transparent
@@ -75,4 +74,11 @@ export function Sheet({ title, isOpen, onClose, footer, children }: Props): Reac
       </View>
     </Modal>
   );
+}
+
+/** Render a second sheet among the first's children: iOS presents no modal over a sibling. */
+export function Sheet({ isOpen, ...props }: Props): ReactNode {
+  // A modal would also cover a screen that a link or a push opens over its own.
+  const isScreenFocused = useIsScreenFocused();
+  return isOpen && isScreenFocused && <OpenSheet {...props} />;
 }
