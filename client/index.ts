@@ -5,10 +5,19 @@ import { platform } from './src/platform';
 import { identityProvidersFor } from './src/services/account/identityProviders';
 import { connectFirebase } from './src/services/core/firebase';
 
+// Expo inlines only a literal `process.env.NAME`, so the value can't be looked up by `name`.
+function requireSetting(name: string, value: string | undefined): string {
+  if (!value) throw new Error(`${name} was not set when the app was built.`);
+  return value;
+}
+
 const firebase = connectFirebase(platform.session, {
-  apiKey: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
-  projectId: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
-  appId: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
+  apiKey: requireSetting('EXPO_PUBLIC_FIREBASE_API_KEY', process.env.EXPO_PUBLIC_FIREBASE_API_KEY),
+  projectId: requireSetting(
+    'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
+    process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  ),
+  appId: requireSetting('EXPO_PUBLIC_FIREBASE_APP_ID', process.env.EXPO_PUBLIC_FIREBASE_APP_ID),
 });
 
 const settings = {

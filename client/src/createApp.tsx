@@ -1,6 +1,5 @@
 import '../global.css';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost } from './components/feedback/ConfirmHost';
 import { ToastHost } from './components/feedback/ToastHost';
@@ -21,15 +20,13 @@ export function createApp(runtime: Runtime): ComponentType {
     useEffect(() => runtime.platform.appearance.applyTheme(theme), [theme]);
     return (
       <RuntimeContext value={runtime}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider>
-            <ThemeRoot choice={theme}>
-              <SessionGate />
-              <ConfirmHost />
-              <ToastHost />
-            </ThemeRoot>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <SafeAreaProvider>
+          <ThemeRoot choice={theme}>
+            <SessionGate />
+            <ConfirmHost />
+            <ToastHost />
+          </ThemeRoot>
+        </SafeAreaProvider>
       </RuntimeContext>
     );
   };

@@ -1,5 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { DeviceEventEmitter, Linking } from 'react-native';
 import { createApp } from '../../client/src/createApp';
@@ -7,7 +6,6 @@ import { platform } from '../../client/src/platform';
 import { identityProvidersFor } from '../../client/src/services/account/identityProviders';
 import { device, sample } from './recordedFirebase';
 
-configure({ asyncUtilTimeout: 20_000 });
 export const WEB_URL = 'https://footlight.example';
 
 const App = createApp({
@@ -27,8 +25,6 @@ const App = createApp({
 Linking.addEventListener.mockImplementation((type, listener) =>
   DeviceEventEmitter.addListener(type, listener),
 );
-
-beforeEach(() => AsyncStorage.clear());
 
 /** Cold-starts the app from a link, as a person of the sample, or signed out for null. */
 export function launchApp(person, url) {

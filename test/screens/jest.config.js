@@ -5,7 +5,11 @@ const rootDir = path.resolve(__dirname, '../..');
 
 const createTransformer = (platform, presets) => [
   'babel-jest',
-  { presets, caller: { name: 'metro', bundler: 'metro', platform } },
+  {
+    presets,
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+    caller: { name: 'metro', bundler: 'metro', platform },
+  },
 ];
 
 const createProject = (platform) => ({
@@ -20,6 +24,7 @@ const createProject = (platform) => ({
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/screens/nativeModules.js',
   ],
+  setupFilesAfterEnv: ['<rootDir>/test/screens/setup.ts'],
   moduleNameMapper: { '\\.css$': '<rootDir>/test/screens/nativeStyles.js' },
   transform: {
     '/client/src/.+\\.tsx$': createTransformer(platform, clientBabelConfig.presets),

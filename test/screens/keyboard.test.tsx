@@ -19,6 +19,7 @@ const FormScreen = () => <Screen footer={footer} />;
 const FormSheet = () => <Sheet isOpen title="Price" footer={footer} onClose={jest.fn()} />;
 
 async function showKeyboard() {
+  await screen.findByTestId('footer');
   const layout = { y: 0, height: WINDOW_HEIGHT };
   const endCoordinates = { screenY: WINDOW_HEIGHT - KEYBOARD_HEIGHT, height: KEYBOARD_HEIGHT };
   const [container] = screen.UNSAFE_getByType(KeyboardAvoidingView).children;
@@ -39,9 +40,9 @@ describe.each([
   ['screen', FormScreen],
   ['sheet', FormSheet],
 ])("a %s's footer", (_name, component) => {
-  test('clears the home indicator', () => {
+  test('clears the home indicator', async () => {
     renderScreen(component);
-    expect(sumPaddingBelow(screen.getByTestId('footer'))).toBe(INSETS.bottom);
+    expect(sumPaddingBelow(await screen.findByTestId('footer'))).toBe(INSETS.bottom);
   });
 
   test('sits 16 points above the keyboard', async () => {

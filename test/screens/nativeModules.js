@@ -1,3 +1,4 @@
+jest.mock('firebase/app', () => ({ initializeApp: () => ({}) }));
 jest.mock('firebase/auth', () => require('./recordedFirebase').auth);
 jest.mock('firebase/firestore', () => require('./recordedFirebase').firestore);
 jest.mock('firebase/functions', () => require('./recordedFirebase').functions);

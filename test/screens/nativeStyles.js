@@ -1,4 +1,5 @@
 // Stands in for global.css: registers the stylesheet that globalSetup compiled, as Metro would.
+/* global beforeEach */
 const { readFileSync } = require('node:fs');
 const { registerCSS, setupAllComponents } = require('react-native-css-interop/test');
 

@@ -37,6 +37,7 @@ function emitAsync(listener, value) {
 }
 
 export const firestore = {
+  getFirestore: () => ({}),
   collection: (_db, path) => ({ withConverter: () => ({ path }) }),
   doc: ({ path }, id) => ({ path: `${path}/${id}` }),
   query: ({ path, constraints = [] }, ...more) => ({
@@ -69,6 +70,7 @@ export function setCurrentUser(uid) {
 }
 
 export const auth = {
+  initializeAuth: () => ({}),
   getReactNativePersistence: (storage) => storage,
   onAuthStateChanged(_auth, listener) {
     const cancelEmit = emitAsync(listener, getCurrentUser());
@@ -85,6 +87,7 @@ export const auth = {
 };
 
 export const functions = {
+  getFunctions: () => ({}),
   httpsCallable: (_functions, name) => async (payload) => {
     const key = payload.action
       ? `${name}.${payload.action}`
