@@ -111,7 +111,7 @@ async function addFailedPayout(world) {
 
 /** Other tests' cases share the queues, so the row may be past the first page. */
 async function openCase(page, name) {
-  const row = page.getByRole('button', { name });
+  const row = page.getByRole('button', { name }).first();
   const showMore = page.getByRole('button', { name: 'Show more' });
   await expect(async () => {
     if (await showMore.isVisible()) await showMore.click({ timeout: 1000 });

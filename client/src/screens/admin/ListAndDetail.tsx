@@ -22,7 +22,7 @@ export function ListAndDetail<Item extends { id: string }>({
 }: Props<Item>): ReactNode {
   const { t } = useTranslation('admin');
   const isDesk = useIsDesk();
-  const { source, selectedId, onSelect } = list;
+  const { source, selectedId } = list;
   const items = source.data ?? [];
 
   const renderPane = (id: string): ReactNode => {

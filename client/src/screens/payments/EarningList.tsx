@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, ListGroup, Tappable, Text } from '../../components';
 import { useFormat } from '../../locales/format';
-import { useAppNavigation } from '../navigation';
 import { EARNING_LOOKS } from './earningLooks';
 import { EarningSheet } from './EarningSheet';
 

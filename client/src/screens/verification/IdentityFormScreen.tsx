@@ -43,10 +43,9 @@ function IdentityForm({
   const send = useSendIdentity();
   const [step, setStep] = useState<Step>('legalName');
   const dob = birthDateSchema.refine((day) => isOfAge(day, dayIn(new Date(), zone)));
+  const schema = z.object({ legalName: legalNameSchema, dob, idImage: photo, selfie: photo });
   const { control, trigger, getValues, handleSubmit, formState } = useForm<Identity>({
-    resolver: zodResolver(
-      z.object({ legalName: legalNameSchema, dob, idImage: photo, selfie: photo }),
-    ),
+    resolver: zodResolver(schema),
     defaultValues: { legalName: earlier?.legalName ?? '', dob: earlier?.dob ?? '' },
   });
   useLeaveGuard(formState.isDirty && !isSent);
@@ -56,8 +55,9 @@ function IdentityForm({
   const submitStep = async (): Promise<void> => {
     if (step === 'review') return handleSubmit((identity) => send.mutate(identity))();
     if (!(await trigger(step))) return;
-    // With the last field filled, this step was opened from the review and returns to it.
-    setStep(getValues('selfie') ? 'review' : (STEPS[index + 1] ?? 'review'));
+    // A step that was reopened from the review returns straight to it.
+    const isComplete = schema.safeParse(getValues()).success;
+    setStep(isComplete ? 'review' : (STEPS[index + 1] ?? 'review'));
   };
   return (
     <Screen
