@@ -49,6 +49,7 @@ export async function addEvent(
     status: 'published',
     salesStopped: false,
     changedAt: null,
+    hasStaleCopies: false,
     fromPriceCents: plans.length > 0 ? Math.min(...plans.map((tier) => tier.priceCents)) : null,
     currency,
     publishedAt: details.status === 'draft' ? null : world.now(),

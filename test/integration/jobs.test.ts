@@ -42,7 +42,7 @@ const CORRUPT_RECORDS = {
     orders: { eventId: CORRUPT_ID, state: 'paid' },
   },
   resumeAnnouncements: {
-    events: { changedAt: ago(DAY) },
+    events: { hasStaleCopies: true },
     tickets: { eventId: CORRUPT_ID, event: { changedAt: null } },
   },
   finishDecidedCases: { verificationSubmissions: { needsFollowUp: true } },

@@ -55,6 +55,16 @@ describe('a refund', () => {
 });
 
 describe('a changed event', () => {
+  test('with a later end reaches its tickets through the sweep after an interrupted save', async () => {
+    const { world, event, tier, people, change, read } = await openSale();
+    const { tickets } = await buyTickets(world, people[0], tier);
+    const endAt = after(event.endAt, HOUR);
+    await change({ endAt, hasStaleCopies: true });
+    await resumeAnnouncements(world);
+    expect((await read('tickets', tickets[0].id)).event.endAt).toEqual(endAt);
+    expect((await read('events', event.id)).hasStaleCopies).toBe(false);
+  });
+
   test('tells each holder once, and lets earlier buyers take a refund until the start', async () => {
     const { world, event, tier, people, change, read, told } = await openSale();
     const { tickets } = await buyTickets(world, people[0], tier, 3);
@@ -65,7 +75,7 @@ describe('a changed event', () => {
     await refused(giveBack(world, people[0], [tickets[0]]), 'notReturnable');
 
     world.advance(HOUR);
-    await change({ venueName: 'The Annex', changedAt: world.now() });
+    await change({ venueName: 'The Annex', changedAt: world.now(), hasStaleCopies: true });
     await resumeAnnouncements(world);
     expect(await told('ticketEventChanged')).toEqual(people.slice(0, 2));
     await announceEventChange(world, event.id);

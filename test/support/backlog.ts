@@ -35,7 +35,7 @@ async function addInterruptedWork(world, { ids, reportId, submissionId }, sweepA
     .update({ status: 'rejected', needsFollowUp: true });
   const eventChanges = [
     { status: 'cancelled' },
-    { venueName: 'The Yard', changedAt: after(sweepAt, -HOUR) },
+    { venueName: 'The Yard', changedAt: after(sweepAt, -HOUR), hasStaleCopies: true },
   ];
   for (const change of eventChanges) {
     const event = await addEvent(world, { promoterId: ids.promoter });

@@ -38,6 +38,8 @@ export interface LiveEvent extends Span, Point {
   salesStopped: boolean;
   /** When the date or venue last changed. Earlier buyers may take a refund until the start. */
   changedAt: Date | null;
+  /** True from an edit until every order and ticket holds the new `EventCopy`. */
+  hasStaleCopies: boolean;
   /** The geohash cell of the pin, by which nearby events are found. */
   cell: string;
   /** The cheapest tier's, so that a list needs no tiers. */

@@ -21,7 +21,13 @@ async function leaveEvent(context: Context, event: LiveEvent): Promise<void> {
     const current = await find(ref, transaction);
     if (!current) return;
     const { hasOrders } = await commitmentsOf(context, current, transaction);
-    if (hasOrders) transaction.update(ref, { promoterName: '', description: '', posterKey: null });
+    if (hasOrders)
+      transaction.update(ref, {
+        promoterName: '',
+        description: '',
+        posterKey: null,
+        hasStaleCopies: true,
+      });
     else await eraseEvent(context, transaction, current);
   });
 }

@@ -11,6 +11,7 @@ type Derived =
   | 'status'
   | 'salesStopped'
   | 'changedAt'
+  | 'hasStaleCopies'
   | 'currency'
   | 'publishedAt'
   | 'createdAt';
@@ -30,6 +31,7 @@ export function newDraft(context: Context, id: string, promoter: User): Pick<Liv
     status: 'draft',
     salesStopped: false,
     changedAt: null,
+    hasStaleCopies: false,
     currency: context.settings.currency,
     publishedAt: null,
     createdAt: context.now(),

@@ -2,6 +2,7 @@ import {
   distanceKm,
   EVENT_LIMITS,
   eventCell,
+  eventCopyOf,
   eventsRefusal,
   eventTimeProblem,
   isEventMoved,
@@ -9,6 +10,7 @@ import {
   type LiveEvent,
 } from '@footlight/domain';
 import type { Transaction } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
 import type { Call, Handler } from '../../core/feature';
 import { requireOwnFile, requireRole } from '../../core/guards';
 import { find } from '../../core/read';
@@ -19,12 +21,12 @@ import { readLineupSources, lineupFrom } from './lineup';
 import { eventIdFor, newDraft } from './newDraft';
 import { loadEditableEvent, tiersOf } from './ownEvent';
 
-async function revise(
+async function updateEvent(
   call: Call,
   transaction: Transaction,
   before: LiveEvent,
   next: LiveEvent,
-): Promise<void> {
+): Promise<LiveEvent> {
   const isPublished = before.status === 'published';
   if (isPublished && !(next.venueName && next.address)) throw eventsRefusal('needsVenue');
   const isMoved = isEventMoved(before, next);
@@ -39,11 +41,16 @@ async function revise(
     });
   }
   const invitations = updateInvitations(call, transaction, sources.invitations, next, isMoved);
-  transaction.set(call.collection('events').doc(next.id), {
+  const changedAt = isPublished && isMoved ? call.now() : before.changedAt;
+  const isCopyChanged = !isDeepStrictEqual(eventCopyOf(before), eventCopyOf(next));
+  const event = {
     ...next,
     ...lineupFrom(next, { ...sources, invitations }),
-    changedAt: isPublished && isMoved ? call.now() : before.changedAt,
-  });
+    changedAt,
+    hasStaleCopies: before.hasStaleCopies || (isPublished && isCopyChanged),
+  };
+  transaction.set(call.collection('events').doc(next.id), event);
+  return event;
 }
 
 export const saveEvent: Handler<'events', 'save'> = async (call, input) => {
@@ -53,7 +60,7 @@ export const saveEvent: Handler<'events', 'save'> = async (call, input) => {
   const { cityId, ...details } = input.details;
   if (details.posterKey) await requireOwnFile(call, details.posterKey, 'public');
 
-  const status = await call.db.runTransaction(async (transaction) => {
+  const event = await call.db.runTransaction(async (transaction) => {
     const exists = input.eventId ?? (await find(ref, transaction));
     const before = exists ? await loadEditableEvent(call, eventId, transaction) : null;
     const problem = eventTimeProblem(details, call.now(), before);
@@ -70,15 +77,11 @@ export const saveEvent: Handler<'events', 'save'> = async (call, input) => {
       cell: eventCell(details),
       promoterName: promoter.displayName,
     };
-    if (before) await revise(call, transaction, before, { ...before, ...fields });
-    else
-      transaction.set(ref, {
-        ...newDraft(call, eventId, promoter),
-        ...fields,
-        fromPriceCents: null,
-      });
-    return before?.status;
+    if (before) return updateEvent(call, transaction, before, { ...before, ...fields });
+    const draft = { ...newDraft(call, eventId, promoter), ...fields, fromPriceCents: null };
+    transaction.set(ref, draft);
+    return draft;
   });
-  if (status === 'published') await announceEventChange(call, eventId);
+  if (event.hasStaleCopies) await announceEventChange(call, eventId);
   return { eventId };
 };

@@ -1,11 +1,4 @@
-import {
-  after,
-  DAY,
-  eventCopyOf,
-  type EventCopy,
-  type Order,
-  type Ticket,
-} from '@footlight/domain';
+import { eventCopyOf, type EventCopy, type Order, type Ticket } from '@footlight/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '../../core/context';
@@ -13,9 +6,7 @@ import type { Job } from '../../core/feature';
 import { fixedId } from '../../core/ids';
 import { notify } from '../../core/notify';
 import { list, load, sweepOver } from '../../core/read';
-import { inPages } from './inPages';
-
-const CATCH_UP_TIME = 2 * DAY;
+import { processPages } from './processPages';
 
 /** Called for each page, so that the later of two concurrent edits wins. */
 async function loadEventCopy(
@@ -58,28 +49,25 @@ function updateTickets(context: Context, eventId: string, tickets: Ticket[]): Pr
 
 /** Updates the event's copy on orders and tickets, and notifies holders of a new `changedAt`. Idempotent. */
 export async function announceEventChange(context: Context, eventId: string): Promise<void> {
-  // Tickets go last, because `resumeAnnouncements` detects an interrupted run by a stale ticket.
-  await inPages(context.collection('orders').where('eventId', '==', eventId), (orders) =>
-    updateOrders(context, eventId, orders),
+  const eventRef = context.collection('events').doc(eventId);
+  const copyAtStart = eventCopyOf(await load(eventRef));
+  const areOrdersUpdated = await processPages(
+    context.collection('orders').where('eventId', '==', eventId),
+    (orders) => updateOrders(context, eventId, orders),
   );
-  await inPages(context.collection('tickets').where('eventId', '==', eventId), (tickets) =>
-    updateTickets(context, eventId, tickets),
+  const areTicketsUpdated = await processPages(
+    context.collection('tickets').where('eventId', '==', eventId),
+    (tickets) => updateTickets(context, eventId, tickets),
   );
+  if (!areOrdersUpdated || !areTicketsUpdated) return;
+  await context.db.runTransaction(async (transaction) => {
+    // After a concurrent edit the earlier pages are stale again, so the flag stays.
+    if (isDeepStrictEqual(await loadEventCopy(context, transaction, eventId), copyAtStart))
+      transaction.update(eventRef, { hasStaleCopies: false });
+  });
 }
 
 export const resumeAnnouncements: Job = (context) =>
-  sweepOver(
-    context.collection('events').where('changedAt', '>', after(context.now(), -CATCH_UP_TIME)),
-    async ({ id, changedAt }) => {
-      const [stalest] = await list(
-        context
-          .collection('tickets')
-          .where('eventId', '==', id)
-          .orderBy('event.changedAt')
-          .limit(1),
-      );
-      if (stalest && !isDeepStrictEqual(stalest.event.changedAt, changedAt)) {
-        await announceEventChange(context, id);
-      }
-    },
+  sweepOver(context.collection('events').where('hasStaleCopies', '==', true), ({ id }) =>
+    announceEventChange(context, id),
   );

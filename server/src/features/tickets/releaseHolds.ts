@@ -2,7 +2,7 @@ import { commonRefusal, type Order, type OrderEnding } from '@footlight/domain';
 import type { Context } from '../../core/context';
 import type { Handler, Job } from '../../core/feature';
 import { load } from '../../core/read';
-import { inPages } from './inPages';
+import { processPages } from './processPages';
 import { findAll } from '../../core/readAll';
 import { readSeating } from './seating';
 
@@ -29,5 +29,5 @@ export const expireHolds: Job = async (context) => {
     .collection('orders')
     .where('state', '==', 'pending')
     .where('holdEndsAt', '<=', context.now());
-  await inPages(due, (page) => releaseHolds(context, page, 'expired'));
+  await processPages(due, (page) => releaseHolds(context, page, 'expired'));
 };

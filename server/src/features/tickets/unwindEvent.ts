@@ -6,7 +6,7 @@ import { fixedId } from '../../core/ids';
 import { notify } from '../../core/notify';
 import { load, sweepOver } from '../../core/read';
 import { findPayout, voidPayout } from '../payments/payouts';
-import { inPages } from './inPages';
+import { processPages } from './processPages';
 import { findAll } from '../../core/readAll';
 import { releaseHolds } from './releaseHolds';
 import { findValidTickets, voidTickets } from './voidTickets';
@@ -46,10 +46,12 @@ export async function unwindEvent(context: Context, eventId: string): Promise<vo
     const payout = await findPayout(context, transaction, { kind: 'event', id: eventId });
     if (payout && !hasPayoutLeft(payout)) voidPayout(context, transaction, payout);
   });
-  await inPages(ordersOf(context, eventId, 'pending'), (page) =>
+  await processPages(ordersOf(context, eventId, 'pending'), (page) =>
     releaseHolds(context, page, 'eventCancelled'),
   );
-  await inPages(ordersOf(context, eventId, 'paid'), (page) => refundPage(context, event, page));
+  await processPages(ordersOf(context, eventId, 'paid'), (page) =>
+    refundPage(context, event, page),
+  );
 }
 
 export const resumeCancellations: Job = (context) =>
