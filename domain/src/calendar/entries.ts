@@ -2,7 +2,7 @@ import { blockedRanges, getRangeSpan, type BlockedRange } from '../acts/hours';
 import type { BlockedDate } from '../acts/records';
 import type { Booking, BookingState } from '../bookings/records';
 import { formatVenue } from '../bookings/venue';
-import { after, DAY, dayIn, spanOfDay, type Day, type Span } from '../core';
+import { after, DAY, dayIn, type Day, type Span } from '../core';
 import type { LiveEvent } from '../events/records';
 import type { Ticket } from '../tickets/records';
 

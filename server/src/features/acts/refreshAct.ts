@@ -1,4 +1,4 @@
-import { ACT_LIMITS, coverOf, dayIn, startingRateOf } from '@footlight/domain';
+import { coverOf, dayIn, startingRateOf } from '@footlight/domain';
 import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '../../core/context';
 import { find, list } from '../../core/read';

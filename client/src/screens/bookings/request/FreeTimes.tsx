@@ -3,6 +3,7 @@ import {
   getDurationMs,
   HOUR,
   minuteIn,
+  spanOfDay,
   suggestGigs,
   type Day,
   type Span,
@@ -34,8 +35,10 @@ export function FreeTimes({ day, spans, timeZone, minHours, chosen, onChoose }: 
 
   const formatSpan = (span: Span): string => {
     const time = format.clock(minuteOf(span.startAt));
-    if (getDurationMs(span) < DAY) return `${time} – ${format.clock(minuteOf(span.endAt))}`;
-    return minuteOf(span.startAt) === 0 ? t('allDay') : t('freeFrom', { time });
+    if (getDurationMs(span) >= DAY)
+      return minuteOf(span.startAt) === 0 ? t('allDay') : t('freeFrom', { time });
+    const times = `${time} – ${format.clock(minuteOf(span.endAt))}`;
+    return span.endAt > spanOfDay(day, timeZone).endAt ? t('overnight', { times }) : times;
   };
   if (spans.length === 0)
     return (
@@ -58,7 +61,7 @@ export function FreeTimes({ day, spans, timeZone, minHours, chosen, onChoose }: 
         icon="clock-check-outline"
         tone="good"
         title={t('freeOn', { day: format.day(day) })}
-        text={spans.map(formatSpan).join(' · ')}
+        text={spans.map(formatSpan).join('\n')}
       />
       <ScrollView
         horizontal
