@@ -5,7 +5,7 @@ import type { Context } from '../../core/context';
 import type { Job } from '../../core/feature';
 import { fixedId } from '../../core/ids';
 import { notify } from '../../core/notify';
-import { list, load, sweepOver } from '../../core/read';
+import { load, sweepOver } from '../../core/read';
 import { processPages } from './processPages';
 
 /** Called for each page, so that the later of two concurrent edits wins. */
