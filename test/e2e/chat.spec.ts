@@ -4,6 +4,7 @@ import { addBooking } from '../../dev/world/bookings';
 import { say } from '../../dev/world/chats';
 import { addPerson, addVerified } from '../../dev/world/people';
 import { expect, test } from '../support/browser';
+import { addGig } from '../support/money';
 
 const composer = (page) => page.getByRole('textbox', { name: 'Message' });
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -129,4 +130,23 @@ test("a chat with an act leads to the act's profile", async ({ world, open }) =>
 test('a chat link whose id contains a slash shows an error', async ({ world, open }) => {
   const page = await open((await addPerson(world)).id, '/chats/one%2Ftwo');
   await expect(page.getByText("You don't have access to this.")).toBeVisible();
+});
+
+test('a support message that is retried later keeps its attached booking', async ({
+  world,
+  open,
+}) => {
+  const { customer, booking } = await addGig(world, { stageName: 'Second Try' });
+  const page = await open(customer.id, `/support?bookingId=${booking.id}`);
+  await page.route('**/us-central1/support', (route) => route.abort());
+  await send(page, 'Can we start later?');
+  await expect(page.getByText('Not sent. Tap to retry.')).toBeVisible();
+  await page.unrouteAll();
+
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await button(page, 'Support').click();
+  await button(page, 'Can we start later?').click();
+
+  await expect(page.getByText('About the booking: Club set')).toBeVisible();
 });

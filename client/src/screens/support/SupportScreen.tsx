@@ -22,8 +22,10 @@ export function SupportScreen({ route }: ScreenProps<'Support'>): ReactNode {
   const messages = useMessages(id);
   const [isLinkSent, setIsLinkSent] = useState(false);
   const link = isLinkSent ? undefined : route.params;
-  const outbox = useOutbox(id, (message) =>
-    call('support', 'ask', { ...message, ...link }).then(() => setIsLinkSent(true)),
+  const outbox = useOutbox(
+    id,
+    (message) => call('support', 'ask', message).then(() => setIsLinkSent(true)),
+    { bookingId: link?.bookingId, orderId: link?.orderId },
   );
   const [areQuestionsOpen, setAreQuestionsOpen] = useState(false);
   useReadMark(conversation, useIsFocused());

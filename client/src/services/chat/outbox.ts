@@ -6,7 +6,15 @@ import { isPassing, toRefusal } from '../core/refusals';
 
 type Draft = Omit<DraftMessage, 'key'>;
 
-export interface Outgoing extends DraftMessage {
+/** The booking or order that a support message is about. */
+interface Attachment {
+  bookingId?: string;
+  orderId?: string;
+}
+
+type UnsentMessage = DraftMessage & Attachment;
+
+export interface Outgoing extends UnsentMessage {
   hasFailed: boolean;
 }
 
@@ -17,12 +25,12 @@ export interface Outbox {
   refusal: Refusal | null;
   outgoing: Outgoing[];
   send(): void;
-  retry(message: DraftMessage): void;
+  retry(message: Outgoing): void;
 }
 
 interface Saved {
   draft: Draft;
-  unsent: DraftMessage[];
+  unsent: UnsentMessage[];
 }
 
 const EMPTY: Saved = { draft: { body: '' }, unsent: [] };
@@ -30,7 +38,8 @@ const EMPTY: Saved = { draft: { body: '' }, unsent: [] };
 /** The draft and unsent messages are kept in the account's cache, so leaving or restarting loses neither. */
 export function useOutbox(
   conversationId: string,
-  deliver: (message: DraftMessage) => Promise<void>,
+  deliver: (message: UnsentMessage) => Promise<void>,
+  attachment?: Attachment,
 ): Outbox {
   const queries = useQueryClient();
   const queryKey = ['outbox', conversationId];
@@ -49,17 +58,18 @@ export function useOutbox(
     if (next) setDraft(next.draft);
   }
 
-  async function attempt({ key, body, imageKey }: DraftMessage): Promise<void> {
-    const others = (unsent: DraftMessage[]): DraftMessage[] =>
+  async function attemptDelivery(message: UnsentMessage): Promise<void> {
+    const { key, body, imageKey } = message;
+    const omitMessage = (unsent: UnsentMessage[]): UnsentMessage[] =>
       unsent.filter((each) => each.key !== key);
     try {
-      await deliver({ key, body, imageKey });
-      save(({ unsent }) => ({ unsent: others(unsent) }));
+      await deliver(message);
+      save(({ unsent }) => ({ unsent: omitMessage(unsent) }));
     } catch (error) {
       if (isPassing(toRefusal(error))) return;
       setRefusal(toRefusal(error));
       save(({ unsent, draft: typed }) => ({
-        unsent: others(unsent),
+        unsent: omitMessage(unsent),
         draft: {
           body: [body, typed.body].filter(Boolean).join('\n'),
           imageKey: imageKey ?? typed.imageKey,
@@ -70,10 +80,10 @@ export function useOutbox(
     }
   }
 
-  function enqueue(message: DraftMessage): void {
+  function enqueue(message: UnsentMessage): void {
     setRefusal(null);
     setSendingKeys((keys) => [...keys, message.key]);
-    lastSend.current = lastSend.current.then(() => attempt(message));
+    lastSend.current = lastSend.current.then(() => attemptDelivery(message));
   }
 
   return {
@@ -84,9 +94,9 @@ export function useOutbox(
       ...message,
       hasFailed: !sendingKeys.includes(message.key),
     })),
-    retry: enqueue,
+    retry: ({ hasFailed: _hasFailed, ...message }) => enqueue(message),
     send() {
-      const message = { ...draft, key: randomUUID() };
+      const message = { ...draft, ...attachment, key: randomUUID() };
       save(({ unsent }) => ({ draft: EMPTY.draft, unsent: [...unsent, message] }));
       enqueue(message);
     },
