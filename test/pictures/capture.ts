@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { expectAccessible } from '../support/accessibility';
 
 const REPAINT_DELAY_MS = 400;
 
@@ -24,9 +25,11 @@ export async function saveScreenshot(page, name, colorScheme) {
   });
 }
 
-/** Writes the screen to `screens/`, light and dark, once nothing on it is loading. */
+/** Writes the screen to `screens/`, light and dark, once nothing on it is loading, and runs axe on it. */
 export async function capture(page, name) {
   await expect(getSkeletons(page)).toHaveCount(0);
-  await saveScreenshot(page, name, 'dark');
-  await saveScreenshot(page, name, 'light');
+  for (const colorScheme of ['dark', 'light']) {
+    await saveScreenshot(page, name, colorScheme);
+    await expectAccessible(page, name, colorScheme);
+  }
 }
