@@ -1,5 +1,6 @@
 import { build } from 'esbuild';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
 import { exportExpoApp } from './expo';
 import { prepareFunctionsBundle } from './functionsBundle';
 import { fromRoot } from './root';
@@ -27,6 +28,15 @@ function takeSourceMaps(platform: string): string[] {
     });
 }
 
+function printInitialScriptSize(): void {
+  const html = readFileSync(fromRoot('client/dist/index.html'), 'utf8');
+  let byteCount = 0;
+  for (const [, path = ''] of html.matchAll(/<script src="\/([^"]+)"/g)) {
+    byteCount += gzipSync(readFileSync(fromRoot('client/dist', path))).length;
+  }
+  console.log(`web: index.html loads ${Math.round(byteCount / 1000)} kB of gzipped script`);
+}
+
 async function buildAll(): Promise<void> {
   const { metafile } = await build({
     ...prepareFunctionsBundle('server/src/index.ts', 'server/dist'),
@@ -38,6 +48,7 @@ async function buildAll(): Promise<void> {
   exportExpoApp('client', ['--platform', 'all', '--source-maps', '--no-bytecode']);
   for (const platform of ['web', 'ios', 'android'])
     requireClean(platform, takeSourceMaps(platform));
+  printInitialScriptSize();
 }
 
 void buildAll();

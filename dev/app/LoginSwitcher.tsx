@@ -49,7 +49,7 @@ export function LoginSwitcher({ children }: PropsWithChildren): ReactNode {
           style={HANDLE}
           onPress={() => setIsOpen(true)}
         >
-          <Icon name="account-switch" size={15} tone="white" />
+          <Icon name="account-group" size={15} tone="white" />
         </Pressable>
         <Sheet title="Test logins" isOpen={isOpen} onClose={() => setIsOpen(false)}>
           <ListGroup>

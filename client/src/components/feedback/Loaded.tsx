@@ -13,13 +13,13 @@ interface Props<Data> {
   children(data: NonNullable<Data>): ReactNode;
 }
 
-const PATIENCE_MS = 15_000;
+const SLOW_LOAD_TIMEOUT_MS = 15_000;
 
 function Waiting({ onRetry, children }: PropsWithChildren<{ onRetry(): void }>): ReactNode {
   const { t } = useTranslation();
   const [isSlow, setIsSlow] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setIsSlow(true), PATIENCE_MS);
+    const timer = setTimeout(() => setIsSlow(true), SLOW_LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [isSlow]);
   const onPress = (): void => {

@@ -1,8 +1,8 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 import { useTheme, type Tone } from '../theme/theme';
+import { IconSet } from './iconSet';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof IconSet.glyphMap;
 
 interface Props {
   name: IconName;
@@ -15,7 +15,7 @@ interface Props {
 export function Icon({ name, size = 22, tone = 'muted', label }: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <MaterialCommunityIcons
+    <IconSet
       name={name}
       size={size}
       color={colors[tone]}

@@ -2,11 +2,11 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
+import { IconSet } from '../text/iconSet';
 import { ThemeContext, THEMES, type Scheme } from './theme';
 
 const FONTS = {
@@ -14,7 +14,7 @@ const FONTS = {
   InterSemiBold: Inter_600SemiBold,
   InterBold: Inter_700Bold,
   InterExtraBold: Inter_800ExtraBold,
-  ...MaterialCommunityIcons.font,
+  ...IconSet.font,
 };
 
 export function ThemeRoot({
