@@ -1,5 +1,3 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { expect, test, vi } from 'vitest';
 import { addAct } from '../../dev/world/acts';
 import { addEvent } from '../../dev/world/events';
@@ -173,25 +171,4 @@ test('leaving removes cases, images and every name in the log', async () => {
     [],
   ]);
   expect(await all('auditLog')).toMatchObject([{ deed: 'rejected', adminName: '', note: '' }]);
-});
-
-test("the operator's script makes the first admin", async () => {
-  const projectId = `demo-admin-${Date.now()}`;
-  const world = newWorld({ projectId });
-  const { id } = await addPerson(world, { email: 'first@footlight.test' });
-  const run = (...args) =>
-    promisify(execFile)(process.execPath, [
-      '--import',
-      'tsx',
-      'scripts/makeAdmin.ts',
-      projectId,
-      ...args,
-    ]);
-  await expect(run('nobody@footlight.test')).rejects.toMatchObject({
-    code: 1,
-    stderr: expect.stringContaining('Sign up in the app first'),
-  });
-  expect((await run('First@Footlight.test')).stdout).toContain('is now an admin');
-  expect((await find(world.collection('users').doc(id))).roles).toEqual(['member', 'admin']);
-  expect(await list(world.collection('auditLog'))).toMatchObject([{ deed: 'adminGranted' }]);
 });

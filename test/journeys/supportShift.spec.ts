@@ -10,7 +10,7 @@ import { addPerson } from '../../dev/world/people';
 import { buyTickets } from '../../dev/world/tickets';
 import { addSubmission } from '../../dev/world/verifications';
 import { list } from '../../server/src/core/read';
-import { grantAdmin } from '../../server/src/features/admin/grantAdmin';
+import { setAdminRole } from '../../server/src/features/admin/setAdminRole';
 import { expect, test } from '../support/browser';
 import { startSignUp } from '../support/gigJourney';
 import { addGig, addPlayedGig } from '../support/money';
@@ -156,7 +156,7 @@ test('a new agent works a support shift', async ({ world, open }, testInfo) => {
 
   await test.step('the operator grants the admin role', async () => {
     const { email } = await world.auth.getUser(agentId);
-    expect(await grantAdmin(world, email)).toBe('granted');
+    expect(await setAdminRole(world, { email, isAdmin: true })).toBe('changed');
     await expectScreen(/\d+ waiting/);
   });
 
