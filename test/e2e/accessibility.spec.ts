@@ -65,7 +65,9 @@ test.describe('no serious axe violation or console error', { tag: '@a11y' }, () 
     await pressButton(page, 'Send me a code');
     await checkScreen(page, 'Code', 'Send a new code');
 
-    await page.getByRole('textbox', { name: 'Six-digit code' }).fill(await mailedCode(world, email));
+    await page
+      .getByRole('textbox', { name: 'Six-digit code' })
+      .fill(await mailedCode(world, email));
     await page.getByRole('textbox', { name: 'Your name' }).fill('Robin Ellis');
     await page.getByRole('checkbox').click();
     await checkBothThemes(page, 'Name');

@@ -1,6 +1,6 @@
 import { finishAtProvider, linkPayoutAccount, markFailed } from '../../dev/world/payments';
 import { addVerified } from '../../dev/world/people';
-import { list } from '../../server/src/core/read';
+import { list, load } from '../../server/src/core/read';
 import { sendPayout } from '../../server/src/features/payments/sendPayout';
 import { expect, test } from '../support/browser';
 import { payAtProvider } from '../support/checkout';
@@ -69,6 +69,26 @@ test('a payout waits visibly, and goes when an account is linked', async ({ worl
   await expect(page.getByRole('button', { name: /\$315\.00.*Sent / })).toBeVisible();
   await expect(shown(page, 'Test Bank •• 4321')).toBeVisible();
   expect(await world.standIns.payouts.receivedBy(act.id)).toBe(31500);
+});
+
+test('the earnings total includes payouts beyond the first query limit', async ({
+  world,
+  open,
+}) => {
+  const { act, payoutId } = await addPlayedGig(world, { stageName });
+  await linkPayoutAccount(world, act.id);
+  await sendPayout(world, payoutId);
+  const payouts = world.collection('payouts');
+  const sentPayout = await load(payouts.doc(payoutId));
+  const batch = world.db.batch();
+  for (let index = 1; index <= 249; index++)
+    batch.set(payouts.doc(`${payoutId}-${index}`), sentPayout);
+  await batch.commit();
+
+  const page = await open(act.id, '/earnings');
+
+  // 250 payouts of $315.00.
+  await expect(shown(page, '$78,750.00').first()).toBeVisible();
 });
 
 test('support retries a failed payout and a failed refund from its queue', async ({

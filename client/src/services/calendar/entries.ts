@@ -9,14 +9,14 @@ import {
   type Day,
   type Role,
 } from '@footlight/domain';
-import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
+import { orderBy, query, where, type Query } from 'firebase/firestore';
 import { useAccount } from '../../provider/account';
 import { useNow } from '../../provider/now';
 import { useCollections } from '../core/collections';
 import { combineLive } from '../core/combineLive';
-import { useLiveList, type Live } from '../core/live';
+import { useCompleteLiveList } from '../core/completeLiveList';
+import type { Live } from '../core/live';
 
-const MOST = 300;
 /** Long enough for whatever starts late in a month to have ended. */
 const PAST_MONTH_DAYS = 45;
 
@@ -42,9 +42,9 @@ function usePart<Stored>(
   const applies = useAccount().roles.includes(role);
   const edge = (day: Day): Day | Date => (by === 'date' ? day : spanOfDay(day, timeZone).startAt);
   const range = [where(by, '>=', edge(from)), ...(until ? [where(by, '<', edge(until))] : [])];
-  const live = useLiveList(
+  const live = useCompleteLiveList(
     ['calendar', name, key],
-    applies ? query(own, ...range, orderBy(by), limit(MOST)) : null,
+    applies ? query(own, ...range, orderBy(by)) : null,
   );
   return applies ? live : { ...live, data: [], isLive: true };
 }

@@ -16,11 +16,11 @@ import { useAccount } from '../../provider/account';
 import { useNow } from '../../provider/now';
 import { useCollections } from '../core/collections';
 import { combineLive } from '../core/combineLive';
+import { useCompleteLiveList } from '../core/completeLiveList';
 import { useLiveList, type Live } from '../core/live';
 import { useLivePages, type LivePages } from '../core/livePages';
 
 export const CHART_MONTHS = 6;
-const MAX_RECORDS = 500;
 
 export interface Earnings {
   pending: Earning[];
@@ -37,17 +37,12 @@ export function usePendingEarnings(standing: PayeeStanding): Omit<Live<Earning[]
     useCollections()('bookings'),
     where('entertainerId', '==', useAccount().id),
     where('state', 'in', ['paid', 'disputed']),
-    limit(MAX_RECORDS),
   );
-  const unsentPayouts = query(
-    useOwnPayouts(),
-    where('state', 'in', UNSENT_STATES),
-    limit(MAX_RECORDS),
-  );
+  const unsentPayouts = query(useOwnPayouts(), where('state', 'in', UNSENT_STATES));
   return combineLive(
     {
-      bookings: useLiveList(['earnings', 'gigs'], paidGigs),
-      payouts: useLiveList(['earnings', 'unsent'], unsentPayouts),
+      bookings: useCompleteLiveList(['earnings', 'gigs'], paidGigs),
+      payouts: useCompleteLiveList(['earnings', 'unsent'], unsentPayouts),
     },
     ({ bookings, payouts }) => pendingEarnings(bookings, payouts, standing),
   );
@@ -64,12 +59,11 @@ export function useEarnings(
     useOwnPayouts(),
     where('sentAt', '>=', since),
     orderBy('sentAt', 'desc'),
-    limit(MAX_RECORDS),
   );
   return combineLive(
     {
       pending: { ...usePendingEarnings(standing), updatedAt: null },
-      sent: useLiveList(['earnings', 'recent'], recentPayouts),
+      sent: useCompleteLiveList(['earnings', 'recent'], recentPayouts),
     },
     ({ pending, sent }) => ({ pending, months: sentByMonth(sent, months, timeZone) }),
   );

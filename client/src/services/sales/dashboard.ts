@@ -1,11 +1,10 @@
 import type { EventSales, LiveEvent } from '@footlight/domain';
-import { limit, orderBy, query, where } from 'firebase/firestore';
+import { orderBy, query, where } from 'firebase/firestore';
 import { useAccount } from '../../provider/account';
 import { useCollections } from '../core/collections';
-import { useLiveList, type Live } from '../core/live';
+import { useCompleteLiveList } from '../core/completeLiveList';
+import type { Live } from '../core/live';
 import { useLivePages, type LivePages } from '../core/livePages';
-
-const EVENTS_IN_TOTALS = 200;
 
 export function usePromoterEvents(): LivePages<LiveEvent> {
   const mine = where('promoterId', '==', useAccount().id);
@@ -16,16 +15,11 @@ export function usePromoterEvents(): LivePages<LiveEvent> {
   );
 }
 
-/** The figures of the events that sold most recently. */
+/** The figures of every event that has had a sale. */
 export function usePromoterSales(): Live<EventSales[]> {
   const mine = where('promoterId', '==', useAccount().id);
-  return useLiveList(
+  return useCompleteLiveList(
     ['promoterSales'],
-    query(
-      useCollections()('eventSales'),
-      mine,
-      orderBy('lastSaleAt', 'desc'),
-      limit(EVENTS_IN_TOTALS),
-    ),
+    query(useCollections()('eventSales'), mine, orderBy('lastSaleAt', 'desc')),
   );
 }

@@ -1,12 +1,12 @@
 import type { Ticket } from '@footlight/domain';
-import { limit, orderBy, query, where } from 'firebase/firestore';
+import { orderBy, query, where } from 'firebase/firestore';
 import { useAccount } from '../../provider/account';
 import { useCollections } from '../core/collections';
-import { useLiveList, type Live } from '../core/live';
+import { useCompleteLiveList } from '../core/completeLiveList';
+import type { Live } from '../core/live';
 import { useLivePages, type LivePages } from '../core/livePages';
 
 const PAGE_SIZE = 100;
-const MAX_TICKETS_SHOWN = 500;
 
 /** The person's tickets, latest event first. Every ticket screen shares this one saved copy. */
 export function useHeldTickets(): LivePages<Ticket> {
@@ -26,9 +26,8 @@ export function useEventTickets(eventId: string): Live<Ticket[]> {
     useCollections()('tickets'),
     where('holderId', '==', useAccount().id),
     where('eventId', '==', eventId),
-    limit(MAX_TICKETS_SHOWN),
   );
-  const complete = useLiveList(['eventTickets', eventId], held.hasMore ? ofEvent : null);
+  const complete = useCompleteLiveList(['eventTickets', eventId], held.hasMore ? ofEvent : null);
   if (held.hasMore && complete.data) return complete;
   const data = held.data?.filter((ticket) => ticket.eventId === eventId);
   // A saved copy without this event may just be older than the purchase.
