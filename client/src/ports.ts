@@ -8,6 +8,7 @@ export interface MediaStore {
   upload(file: LocalFile, key: string, onProgress?: (share: number) => void): Promise<void>;
   /** Refuses people outside the key's audience. */
   url(key: string): Promise<string>;
+  /** Refuses a chat photo, which may be evidence. The server's sweep deletes unsent ones. */
   delete(key: string): Promise<void>;
 }
 

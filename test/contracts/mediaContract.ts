@@ -65,6 +65,12 @@ export function mediaContract({ storeFor, fileOf, vault }) {
     expect(await vault.describe(key)).toBeNull();
   });
 
+  test("a sender can't delete a chat photo", async () => {
+    const key = await upload('chat/owner/evidence');
+    expect(await refusal(storeFor('owner').delete(key))).toBe('notAllowed');
+    expect(await download('admin', key)).toEqual(await plainPhoto());
+  });
+
   test.each([
     ['jpg', MAX_PHOTO_BYTES, 10],
     ['mp4', MAX_VIDEO_BYTES, 100],

@@ -18,6 +18,8 @@ const answerError: ErrorRequestHandler = (error: { status?: number }, _request, 
 
 export function mediaRouter(vault: LocalMediaVault, people: People): Router {
   const owns: Permission = async (uid, { ownerId }) => uid === ownerId;
+  const canDelete: Permission = async (uid, { audience, ownerId }) =>
+    uid === ownerId && audience !== 'chat';
   const canView: Permission = async (uid, { audience, ownerId, conversationId }) => {
     if (uid === ownerId || audience === 'public') return true;
     if (audience === 'identity') return people.isAdmin(uid);
@@ -60,7 +62,7 @@ export function mediaRouter(vault: LocalMediaVault, people: People): Router {
     .put('/media/*key', only(owns), readBody, async (request, response) => {
       response.sendStatus(await store(keyOf(request), request.body as Buffer | undefined));
     })
-    .delete('/media/*key', only(owns), async (request, response) => {
+    .delete('/media/*key', only(canDelete), async (request, response) => {
       await vault.delete(keyOf(request));
       response.sendStatus(204);
     })
