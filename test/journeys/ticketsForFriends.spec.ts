@@ -62,6 +62,7 @@ test('a new member buys for three friends, and each gets their own ticket', asyn
 
   await test.step('a friend without an account signs up and claims a ticket', async () => {
     const friendPage = await open(null, newcomerUrl, DEVICE);
+    await expect(shown(friendPage, 'Sign in to claim your ticket.')).toBeVisible();
     await signUpAsMember(friendPage, world, 'Jonah Reed');
     await press(friendPage, 'Claim the ticket');
     references.push(await readDoorReference(friendPage));

@@ -73,7 +73,7 @@ export function SessionGate(): ReactNode {
       {complete ? (
         <SignedIn session={complete} initialUrl={initialUrl} />
       ) : (
-        <SignInNavigation isAfterProvider={session !== null} />
+        <SignInNavigation isAfterProvider={session !== null} initialUrl={initialUrl} />
       )}
     </AccountCache>
   );

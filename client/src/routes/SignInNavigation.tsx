@@ -8,12 +8,20 @@ import { EmailScreen } from '../screens/account/signIn/EmailScreen';
 import type { SignInParams } from '../screens/account/signIn/params';
 import { WelcomeScreen } from '../screens/account/signIn/WelcomeScreen';
 import { useEndLastRegistration } from '../services/notifications/push';
+import { findRouteByUrl, getLinkPrefixes } from './linking';
 import { STACK_OPTIONS, useNavigationLook } from './navigationLook';
 
 const Stack = createStackNavigator<SignInParams>();
 
-export function SignInNavigation({ isAfterProvider }: { isAfterProvider: boolean }): ReactNode {
+interface Props {
+  isAfterProvider: boolean;
+  initialUrl: string | null;
+}
+
+export function SignInNavigation({ isAfterProvider, initialUrl }: Props): ReactNode {
   const { session } = useRuntime().platform;
+  const { webUrl } = useRuntime().settings;
+  const pendingRoute = initialUrl ? findRouteByUrl(initialUrl, getLinkPrefixes(webUrl)) : undefined;
   useEffect(() => session.deleteTemporaryFiles?.(), [session]);
   useEndLastRegistration();
   return (
@@ -22,7 +30,9 @@ export function SignInNavigation({ isAfterProvider }: { isAfterProvider: boolean
         screenOptions={STACK_OPTIONS}
         initialRouteName={isAfterProvider ? 'Email' : 'Welcome'}
       >
-        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="Welcome">
+          {(props) => <WelcomeScreen {...props} pendingRouteName={pendingRoute?.name} />}
+        </Stack.Screen>
         <Stack.Screen name="Email" component={EmailScreen} initialParams={{ isAfterProvider }} />
         <Stack.Screen name="Code" component={CodeScreen} />
         <Stack.Screen name="Legal" component={LegalScreen} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ErrorNotice, Screen, Text } from '../../../components';
+import { Button, ErrorNotice, Notice, Screen, Text } from '../../../components';
 import { useIsOnline } from '../../../provider/online';
 import { useRuntime } from '../../../provider/runtime';
 import { useProviderSignIn } from '../../../services/account/providerSignIn';
@@ -9,11 +9,19 @@ import { LegalLinks } from '../legal/LegalLinks';
 import type { SignInProps } from './params';
 import { StagePicture } from './StagePicture';
 
-export function WelcomeScreen({ navigation }: SignInProps<'Welcome'>): ReactNode {
+const SHAREABLE_ROUTES = ['ActProfile', 'ClaimTicket', 'DoorInvite', 'EventDetail'] as const;
+
+type Props = SignInProps<'Welcome'> & {
+  /** The route that a link will open after sign-in. */
+  pendingRouteName?: string;
+};
+
+export function WelcomeScreen({ navigation, pendingRouteName }: Props): ReactNode {
   const { t } = useTranslation('account');
   const { identityProviders = [] } = useRuntime().ports;
   const isOnline = useIsOnline();
   const signIn = useProviderSignIn();
+  const sharedRoute = SHAREABLE_ROUTES.find((name) => name === pendingRouteName);
   return (
     <Screen header={null} offlineText={t('welcome.offline')}>
       <View className="mt-3 max-h-[640px] grow overflow-hidden rounded-3xl bg-night">
@@ -39,6 +47,9 @@ export function WelcomeScreen({ navigation }: SignInProps<'Welcome'>): ReactNode
           </Text>
         </View>
       </View>
+      {sharedRoute && (
+        <Notice icon="link-variant" title={t(`welcome.pendingLink.${sharedRoute}`)} />
+      )}
       <ErrorNotice error={signIn.error} />
       <Button
         icon="email-outline"
