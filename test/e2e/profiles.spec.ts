@@ -4,6 +4,7 @@ import { addPerson, addVerified } from '../../dev/world/people';
 import { plainPhoto } from '../../dev/world/verifications';
 import { requireCity } from '../../server/src/features/places/cities';
 import { expect, test } from '../support/browser';
+import { redeliverCreation } from '../support/redeliverCreation';
 import { mailedCode } from '../support/signInCode';
 import {
   addIdentityPhotos,
@@ -64,6 +65,8 @@ test('a new act is rejected, approved on a second try, and found @profiles', asy
     await press(act, 'Verify my identity');
   });
 
+  const { uid } = await world.auth.getUserByEmail(email);
+
   await test.step('the first try is rejected', async () => {
     await press(act, 'Start verification');
     await typeIn(act, 'Legal name', 'Duarte <b>Lima</b>');
@@ -96,6 +99,7 @@ test('a new act is rejected, approved on a second try, and found @profiles', asy
     await typeIn(act, 'Stage name', 'Tagus Tide');
     await press(act, 'DJ');
     await press(act, 'Save profile');
+    await redeliverCreation(world.collection('entertainerProfiles').doc(uid));
     await expect(act.getByRole('button', { name: 'Publish profile' })).toBeDisabled();
 
     await press(act, /Offer a service/);
@@ -123,7 +127,6 @@ test('a new act is rejected, approved on a second try, and found @profiles', asy
     await expect(shown(act, 'Waiting for ID check')).toBeVisible();
   });
 
-  const { uid } = await world.auth.getUserByEmail(email);
   const fan = await open(customer.id, `/acts/${uid}`);
   await expect(shown(fan, "This act isn't available")).toBeVisible();
 
