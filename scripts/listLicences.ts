@@ -18,9 +18,11 @@ function describe(name: string): { name: string; licence: string; copyright: str
   return { name, licence: license, copyright: copyright.replace(/ [<(](http|\S+@).*/, '').trim() };
 }
 
-const names = Object.keys({ ...client.dependencies, ...domain.dependencies }).filter(
-  (name) => name !== domain.name,
-);
+// The app ships a subset of this font, which a script makes at install time.
+const ICON_FONT_PACKAGE = '@mdi/font';
+
+const dependencyNames = Object.keys({ ...client.dependencies, ...domain.dependencies });
+const names = [ICON_FONT_PACKAGE, ...dependencyNames].filter((name) => name !== domain.name);
 
 writeFileSync(
   fromRoot('client/src/screens/account/legal/licences.json'),
