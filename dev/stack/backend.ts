@@ -1,4 +1,5 @@
 import { context as watchBundle } from 'esbuild';
+import { getFirestore } from 'firebase-admin/firestore';
 import { setTimeout } from 'node:timers/promises';
 import { prepareFunctionsBundle } from '../../scripts/functionsBundle';
 import { addressesFrom, type Addresses } from '../addresses';
@@ -6,6 +7,7 @@ import { startStandInServer } from '../standIns/server';
 import { connectToEmulators } from './emulatorApp';
 import { startEmulators } from './emulators';
 import type { Lifetime } from './lifetime';
+import { redeliverCreations } from './redeliverCreations';
 
 const SWEEP_INTERVAL_MS = 5000;
 const ERROR_LINE = /"severity":"ERROR"|Error\b|ERROR/;
@@ -27,7 +29,7 @@ function startSweepTimer(lifetime: Lifetime, sweepUrl: string): void {
 export async function startBackend(
   lifetime: Lifetime,
   addresses: Addresses,
-  dataFolder?: string,
+  dataDirectory?: string,
 ): Promise<{ startSweep(): void }> {
   // Not under .local: the emulator's watcher ignores any path with a segment that starts with a dot.
   const functionsDirectory = `dev/functions/dist/${addresses.port('app')}`;
@@ -39,17 +41,18 @@ export async function startBackend(
   await bundler.watch();
 
   const app = connectToEmulators(addresses);
-  lifetime.own(await startStandInServer({ addresses, app, dataFolder }));
+  lifetime.own(await startStandInServer({ addresses, app, dataDirectory }));
   const emulators = lifetime.own(
     startEmulators({
       addresses,
       functionsDirectory,
-      dataFolder: dataFolder && `${dataFolder}/emulators`,
+      dataDirectory: dataDirectory && `${dataDirectory}/emulators`,
       onLine: (line) => ERROR_LINE.test(line) && console.error(line),
     }),
   );
   await emulators.ready;
   void emulators.exited.then(() => lifetime.end(1));
+  lifetime.own(redeliverCreations(getFirestore(app)));
   const sweepUrl = addressesFrom(addresses.port('app')).functionUrl('runSweep');
   return { startSweep: () => startSweepTimer(lifetime, sweepUrl) };
 }

@@ -9,7 +9,7 @@ export interface EmulatorOptions {
   /** Without it, only Auth and Firestore start. */
   functionsDirectory?: string;
   /** Where data is kept between runs. */
-  dataFolder?: string;
+  dataDirectory?: string;
   onLine?(line: string): void;
 }
 
@@ -52,12 +52,12 @@ function writeCliHome(addresses: Addresses): string {
 }
 
 export function startEmulators(options: EmulatorOptions): Child {
-  const { addresses, functionsDirectory, dataFolder, onLine } = options;
+  const { addresses, functionsDirectory, dataDirectory, onLine } = options;
   const config = writeConfig(options);
   const home = writeCliHome(addresses);
   const only = functionsDirectory ? 'auth,firestore,functions' : 'auth,firestore';
-  if (dataFolder) mkdirSync(dataFolder, { recursive: true });
-  const keep = dataFolder ? ['--import', dataFolder, '--export-on-exit'] : [];
+  if (dataDirectory) mkdirSync(dataDirectory, { recursive: true });
+  const keep = dataDirectory ? ['--import', dataDirectory, '--export-on-exit'] : [];
   const child = startChild(
     'firebase',
     ['emulators:start', '--project', PROJECT_ID, '--config', config, '--only', only, ...keep],

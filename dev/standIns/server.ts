@@ -36,12 +36,12 @@ function portRoutes({ standIns }: Site): Router {
 }
 
 export async function startStandInServer({
-  dataFolder,
+  dataDirectory,
   ...options
-}: Omit<Site, 'standIns'> & { dataFolder?: string }): Promise<Running & { standIns: StandIns }> {
+}: Omit<Site, 'standIns'> & { dataDirectory?: string }): Promise<Running & { standIns: StandIns }> {
   const { addresses } = options;
-  const folder = dataFolder ?? fromRoot('.local', `scratch-${addresses.port('app')}`);
-  if (!dataFolder) rmSync(folder, { recursive: true, force: true });
+  const folder = dataDirectory ?? fromRoot('.local', `scratch-${addresses.port('app')}`);
+  if (!dataDirectory) rmSync(folder, { recursive: true, force: true });
   mkdirSync(folder, { recursive: true });
 
   const standIns = createStandIns(addresses.url('standIns'), `${folder}/media`);

@@ -4,7 +4,6 @@ import { addPerson, addVerified } from '../../dev/world/people';
 import { plainPhoto } from '../../dev/world/verifications';
 import { requireCity } from '../../server/src/features/places/cities';
 import { expect, test } from '../support/browser';
-import { redeliverCreation } from '../support/redeliverCreation';
 import { mailedCode } from '../support/signInCode';
 import {
   addIdentityPhotos,
@@ -99,7 +98,6 @@ test('a new act is rejected, approved on a second try, and found @profiles', asy
     await typeIn(act, 'Stage name', 'Tagus Tide');
     await press(act, 'DJ');
     await press(act, 'Save profile');
-    await redeliverCreation(world.collection('entertainerProfiles').doc(uid));
     await expect(act.getByRole('button', { name: 'Publish profile' })).toBeDisabled();
 
     await press(act, /Offer a service/);

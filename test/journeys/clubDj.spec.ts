@@ -10,7 +10,6 @@ import { sendPayout } from '../../server/src/features/payments/sendPayout';
 import { requireCity } from '../../server/src/features/places/cities';
 import { expect, test } from '../support/browser';
 import { backdateBooking, findDayNextMonth, startSignUp } from '../support/gigJourney';
-import { redeliverCreation } from '../support/redeliverCreation';
 import {
   addIdentityPhotos,
   chooseFiles,
@@ -58,7 +57,6 @@ test('a new club DJ gets verified, plays past midnight and is paid', async ({ wo
     await press(page, 'DJ');
     await typeIn(page, 'Bio', 'Detroit techno from midnight until the lights come on.');
     await press(page, 'Save profile');
-    await redeliverCreation(world.collection('entertainerProfiles').doc(actId));
   });
 
   await test.step('offer a club set', async () => {
@@ -145,7 +143,6 @@ test('a new club DJ gets verified, plays past midnight and is paid', async ({ wo
   await test.step('link an account and receive the payout', async () => {
     await press(page, 'Link a payout account');
     await press(page, 'Link this account');
-    await redeliverCreation(world.collection('payoutAccounts').doc(actId));
     await expect(page.getByRole('button', { name: /\$432\.00.*Goes out/ })).toBeVisible();
 
     const payout = await load(world.collection('payouts').doc(`booking_${bookingId}`));
