@@ -40,14 +40,14 @@ export async function startStandInServer({
   ...options
 }: Omit<Site, 'standIns'> & { dataDirectory?: string }): Promise<Running & { standIns: StandIns }> {
   const { addresses } = options;
-  const folder = dataDirectory ?? fromRoot('.local', `scratch-${addresses.port('app')}`);
-  if (!dataDirectory) rmSync(folder, { recursive: true, force: true });
-  mkdirSync(folder, { recursive: true });
+  const directory = dataDirectory ?? fromRoot('.local', `scratch-${addresses.port('app')}`);
+  if (!dataDirectory) rmSync(directory, { recursive: true, force: true });
+  mkdirSync(directory, { recursive: true });
 
-  const standIns = createStandIns(addresses.url('standIns'), `${folder}/media`);
+  const standIns = createStandIns(addresses.url('standIns'), `${directory}/media`);
   const saved = Object.entries<{ state: object }>({ ...standIns }).map(([name, { state }]) => ({
     state,
-    file: `${folder}/${name}.json`,
+    file: `${directory}/${name}.json`,
   }));
   for (const { state, file } of saved) {
     if (existsSync(file)) Object.assign(state, JSON.parse(readFileSync(file, 'utf8')));

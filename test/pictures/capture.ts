@@ -5,10 +5,11 @@ const REPAINT_DELAY_MS = 400;
 
 const getSkeletons = (page) => page.getByTestId('skeleton').filter({ visible: true });
 
-/** Waits for any of the app's controls. The login switcher mounts earlier, outside the app. */
 export async function waitUntilMounted(page) {
-  const controls = page.locator('.bg-canvas').locator('[role="heading"], [role="button"]');
-  await expect(controls.filter({ visible: true }).first()).toBeVisible();
+  const header = page
+    .getByRole('heading')
+    .or(page.getByRole('button', { name: /^(Back|Zurück)$/ }));
+  await expect(header.first()).toBeVisible();
 }
 
 export async function waitUntilLoaded(page) {

@@ -44,6 +44,7 @@ function EventDetail({ event }: { event: LiveEvent }): ReactNode {
   );
   return (
     <Screen
+      title={event.title}
       hero={<Picture mediaKey={event.posterKey} className="aspect-[5/3]" />}
       actions={actions}
       footer={isAhead && purchase.tiers.data && <BuyButton purchase={purchase} />}

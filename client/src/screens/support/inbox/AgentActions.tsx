@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components';
+import { useIsOnline } from '../../../provider/online';
 import { useAction } from '../../../services/core/actions';
 
 interface Props {
@@ -15,6 +16,7 @@ export function AgentActions({
   onClosed,
 }: Props): ReactNode {
   const { t } = useTranslation('support');
+  const isOnline = useIsOnline();
   const take = useAction('support', 'take');
   const close = useAction('support', 'close');
   return (
@@ -24,6 +26,7 @@ export function AgentActions({
           look="quiet"
           label={t('desk.close')}
           isBusy={close.isPending}
+          disabled={!isOnline}
           onPress={() => close.mutate({ conversationId }, { onSuccess: () => onClosed?.() })}
         />
       )}
@@ -31,6 +34,7 @@ export function AgentActions({
         <Button
           label={t('desk.take')}
           isBusy={take.isPending}
+          disabled={!isOnline}
           onPress={() => take.mutate({ conversationId })}
         />
       )}
