@@ -1,7 +1,7 @@
 import { buildSample, PEOPLE } from '../../dev/sample/sample';
 import { sampleVisits } from '../../dev/sample/visits';
 import { addPerson } from '../../dev/world/people';
-import { expect, test } from '../support/browser';
+import { test } from '../support/browser';
 import { saveScreenshot, waitUntilLoaded, waitUntilMounted } from './capture';
 
 const GERMAN_DEVICE = { locale: 'de-DE' };
