@@ -4,6 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { describe, expect, test } from 'vitest';
 import { addAct } from '../../dev/world/acts';
 import { addBooking } from '../../dev/world/bookings';
+import { say } from '../../dev/world/chats';
 import { addEvent } from '../../dev/world/events';
 import { addPerson } from '../../dev/world/people';
 import { buyTickets } from '../../dev/world/tickets';
@@ -124,4 +125,19 @@ test('a notification that is written twice under a fixed id is pushed once', asy
     await features.notifications.triggers.pushNotification.run(world, changes.at(-1));
   }
   expect(await world.standIns.push.collect('phone')).toHaveLength(1);
+});
+
+test('a chat message is pushed again after the recipient has read the previous one', async () => {
+  const world = newWorld();
+  const [act, customer] = await Promise.all([addAct(world), addPerson(world)]);
+  await registerDevice(world, act.id);
+  const { conversationId } = await world.call(customer.id, 'chat', 'open', { actId: act.id });
+  const { changes, recordStep } = createChangeLog(world);
+  for (const body of ['Are you free in June?', 'And in July?']) {
+    await recordStep(say(world, customer.id, conversationId, body));
+    const change = changes.findLast(({ collection }) => collection === 'notifications');
+    await features.notifications.triggers.pushNotification.run(world, change);
+    await world.call(act.id, 'chat', 'markRead', { conversationId });
+  }
+  expect(await world.standIns.push.collect('phone')).toHaveLength(2);
 });

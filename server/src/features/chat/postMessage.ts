@@ -48,7 +48,8 @@ export async function postMessage(
     if (notice) {
       // A fixed id, so that a conversation has one entry in the recipient's notification list.
       const id = fixedId('unread', conversationId, notice.userId);
-      if (!unread[notice.userId]) notify(call, transaction, { ...notice, id });
+      if (!unread[notice.userId])
+        notify(call, transaction, { ...notice, id, shouldPushAgain: true });
       unread[notice.userId] = (unread[notice.userId] ?? 0) + 1;
     }
     const message: Message = {
