@@ -70,7 +70,7 @@ export function setCurrentUser(uid) {
 }
 
 export const auth = {
-  initializeAuth: () => ({}),
+  initializeAuth: () => ({ authStateReady: async () => undefined }),
   getReactNativePersistence: (storage) => storage,
   onAuthStateChanged(_auth, listener) {
     const cancelEmit = emitAsync(listener, getCurrentUser());

@@ -22,6 +22,7 @@ export function usePhotoUpload(
   const { mutateAsync, error } = useWrite(
     async (source: MediaSource) => {
       const store = requirePort(runtime, 'media');
+      await runtime.firebase.auth.authStateReady();
       const ownerId = runtime.firebase.auth.currentUser?.uid;
       if (!ownerId) throw commonRefusal('signedOut');
       const [photo] = await pickMedia(source, { mediaTypes: ['images'] });

@@ -17,29 +17,31 @@ export function useSession(): Session | null | undefined {
   const { auth } = useRuntime().firebase;
   const [session, setSession] = useState<Session | null>();
 
-  // Firebase Auth reloads the user before its first callback, which on a weak signal lasts until
-  // the request's timeout. Saved tickets must open before that.
   useEffect(() => {
-    void loadSession().then((saved) => {
-      if (saved) setSession((current) => (current === undefined ? saved : current));
-    });
-  }, []);
+    let hasAuthResponded = false;
+    const applySession = (next: Session | null): void => {
+      setSession(next);
+      void wipeCachesExcept(next?.uid ?? null);
+    };
 
-  useEffect(
-    () =>
-      onAuthStateChanged(auth, (user) => {
-        const next = user && {
-          uid: user.uid,
-          hasEmail: user.emailVerified,
-          suggestedName: user.displayName ?? '',
-        };
-        setSession(next);
-        void saveSession(next);
-        void wipeCachesExcept(user?.uid ?? null);
-        if (!user) void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
-      }),
-    [auth],
-  );
+    // Firebase Auth reloads the user before its first callback, which on a weak signal lasts until
+    // the request's timeout. Saved tickets must open before that.
+    void loadSession().then((saved) => {
+      if (saved && !hasAuthResponded) applySession(saved);
+    });
+
+    return onAuthStateChanged(auth, (user) => {
+      hasAuthResponded = true;
+      const next = user && {
+        uid: user.uid,
+        hasEmail: user.emailVerified,
+        suggestedName: user.displayName ?? '',
+      };
+      applySession(next);
+      void saveSession(next);
+      if (!user) void Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    });
+  }, [auth]);
   return session;
 }
 
