@@ -7,10 +7,11 @@ import { sample } from './recordedFirebase';
 
 const visits = sampleVisits(sample);
 
-const findStringsOutsideText = () =>
-  screen
-    .UNSAFE_queryAllByType('View')
-    .flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
+function findStringsOutsideText(node) {
+  if (typeof node === 'string') return [node];
+  if (node.type === 'Text') return [];
+  return node.children.flatMap(findStringsOutsideText);
+}
 
 test('every route has a visit', () => {
   expect(new Set(visits.map(([route]) => route))).toEqual(new Set(Object.keys(routes)));
@@ -23,7 +24,7 @@ test.each(visits.filter(([route]) => route !== 'Admin'))(
     launchApp(person, path);
     expect(await screen.findAllByText(new RegExp(expectedText, 'i'))).not.toHaveLength(0);
     expect([...getWarnings().keys()]).toEqual([]);
-    expect(findStringsOutsideText()).toEqual([]);
+    expect(findStringsOutsideText(screen.UNSAFE_root)).toEqual([]);
   },
 );
 

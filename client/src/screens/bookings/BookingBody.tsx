@@ -29,7 +29,6 @@ export function BookingBody({ booking, side, now }: BookingViewProps): ReactNode
 
   return (
     <>
-      {' '}
       <BookingSummary booking={booking} party={OTHER_SIDE[side]} state={state} />
       <BookingReview booking={booking} isWanted={nextTask(booking, side, now) === 'review'} />
       {!isOpen && booking.earnedCents > 0 && payoutCard}

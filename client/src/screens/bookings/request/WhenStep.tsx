@@ -38,7 +38,6 @@ export function WhenStep({ draft }: { draft: RequestDraft }): ReactNode {
 
   return (
     <>
-      {' '}
       <Field label={t('request.service')}>
         <ListGroup>
           {services.map((each) => (
