@@ -44,6 +44,13 @@ test.each(['requested', 'accepted', 'paid'])('a %s booking blocks the removal', 
   expect(await removeRole(act.id, 'entertainer')).toBe('roleHasBookings');
 });
 
+test('an accepted lineup invitation blocks the removal', async () => {
+  const [act, { id: eventId, promoterId }] = await Promise.all([addAct(world), addEvent(world)]);
+  await world.call(promoterId, 'events', 'invite', { eventId, actId: act.id });
+  await world.call(act.id, 'events', 'answerInvitation', { eventId, accepts: true });
+  expect(await removeRole(act.id, 'entertainer')).toBe('roleHasLineups');
+});
+
 test('a payout blocks the removal until it is sent', async () => {
   const { act } = await addPlayedGig(world);
   expect(await removeRole(act.id, 'entertainer')).toBe('roleHasPayouts');

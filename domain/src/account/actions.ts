@@ -44,6 +44,7 @@ export const accountRefusal = refusalsOf('account', [
   'unsentMoney',
   'upcomingTickets',
   'roleHasBookings',
+  'roleHasLineups',
   'roleHasEvents',
   'roleHasPayouts',
 ]);

@@ -16,6 +16,12 @@ async function requireNoOpenGigs(call: Call, transaction: Transaction): Promise<
     .where('entertainerId', '==', call.uid)
     .where('state', 'in', OPEN_BOOKING_STATES);
   if (await hasMatch(openGigs, transaction)) throw accountRefusal('roleHasBookings');
+  const openLineups = call
+    .collection('events')
+    .where('lineupIds', 'array-contains', call.uid)
+    .where('status', 'in', ['draft', 'published'])
+    .where('endAt', '>', call.now());
+  if (await hasMatch(openLineups, transaction)) throw accountRefusal('roleHasLineups');
 }
 
 async function requireNoPublishedEvents(call: Call, transaction: Transaction): Promise<void> {
