@@ -134,7 +134,7 @@ test("cancelling on the provider's page releases the seats and offers a retry", 
   expect(await sold()).toBe(0);
 });
 
-test("closing the provider's page asks, releases the seats and offers a retry", async ({
+test("closing the provider's page offers to release the seats, and then a retry", async ({
   world,
   open,
 }) => {
@@ -144,6 +144,7 @@ test("closing the provider's page asks, releases the seats and offers a retry", 
   await heading(page, 'Test payment').waitFor();
   await page.goBack();
   await button(page, 'Release the seats').click();
+  await button(page.getByRole('dialog'), 'Release the seats').click();
   await expect(button(page, 'Try again · $25.00')).toBeVisible();
   expect(await sold()).toBe(0);
 });

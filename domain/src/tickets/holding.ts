@@ -43,7 +43,7 @@ export function bundleTickets(tickets: Ticket[], now: Date): TicketBundle[] {
     (id): TicketBundle[] => {
       const all = tickets
         .filter(({ eventId }) => eventId === id)
-        .sort((a, b) => a.orderedAt.getTime() - b.orderedAt.getTime() || a.id.localeCompare(b.id));
+        .sort((a, b) => a.orderedAt.getTime() - b.orderedAt.getTime() || a.position - b.position);
       const valid = all.filter(({ state }) => state === 'valid');
       const cancelled = all.filter(({ state }) => state === 'cancelled');
       const [first, ...others] = [valid, cancelled].find(({ length }) => length > 0) ?? all;

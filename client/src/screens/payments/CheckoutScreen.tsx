@@ -64,7 +64,7 @@ function Progress({ phase, body }: { phase: Phase; body: string }): ReactNode {
 
 export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
   const { kind, id, returned } = route.params;
-  const { t } = useTranslation('payments');
+  const { t } = useTranslation(['payments', 'tickets']);
   const { money } = useFormat();
   const navigation = useAppNavigation();
   const checkout = useCheckout({ kind, id }, returned);
@@ -84,13 +84,9 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
     if (isOver) finish();
   }, [isOver]);
 
-  // Asks first, because Android also reports a dismissal while the buyer confirms in a banking app.
+  // Only offered, because Android also reports a dismissal while the buyer confirms in a banking app.
   const { confirmRelease } = useReleaseOrder(id);
-  const shouldRelease = checkout.isAbandoned && order?.state === 'pending';
-  const offerRelease = useEffectEvent(() => confirmRelease(leave));
-  useEffect(() => {
-    if (shouldRelease) void offerRelease();
-  }, [shouldRelease]);
+  const canRelease = checkout.isAbandoned && order?.state === 'pending';
 
   const amount = payment && money(payment.amountCents, payment.currency);
   const payLabel = amount
@@ -114,11 +110,19 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
           onPress={() => navigation.replace('Receipt', { paymentId: payment.id })}
         />
       )}
-      <Button
-        look="link"
-        label={t(isBooking ? 'checkout.backToBooking' : 'checkout.backToOrder')}
-        onPress={leave}
-      />
+      {canRelease ? (
+        <Button
+          look="link"
+          label={t('tickets:hold.release')}
+          onPress={() => void confirmRelease(leave)}
+        />
+      ) : (
+        <Button
+          look="link"
+          label={t(isBooking ? 'checkout.backToBooking' : 'checkout.backToOrder')}
+          onPress={leave}
+        />
+      )}{' '}
     </>
   );
 

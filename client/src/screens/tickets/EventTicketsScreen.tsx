@@ -36,7 +36,7 @@ function Wallet({ tickets }: Pick<TicketBundle, 'tickets'>): ReactNode {
         items={tickets}
         index={index}
         onIndexChange={setIndex}
-        renderItem={(item, page) => <TicketFace ticket={item} position={page + 1} total={total} />}
+        renderItem={(item) => <TicketFace ticket={item} />}
       />
       {total > 1 && (
         <View className="-my-2 flex-row items-center">

@@ -9,17 +9,11 @@ import { useNow } from '../../provider/now';
 import { EventStub } from './EventStub';
 import { SPENT_LOOKS, spentAs } from './spentAs';
 
-interface Props {
-  ticket: Ticket;
-  position: number;
-  total: number;
-}
-
-export function TicketFace({ ticket, position, total }: Props): ReactNode {
+export function TicketFace({ ticket }: { ticket: Ticket }): ReactNode {
   const { t } = useTranslation('tickets');
   const { colors } = useTheme();
   const format = useFormat();
-  const { event, checkedInAt } = ticket;
+  const { event, checkedInAt, position, orderQty: total } = ticket;
   const now = useNow();
   // The door stays open after `event.endAt`, so an unused ticket keeps its code until it closes.
   const canCheckIn = ticket.state === 'valid' && !checkedInAt && !isDoorClosed(event, now);

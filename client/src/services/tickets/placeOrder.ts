@@ -6,7 +6,7 @@ export type OrderInput = Omit<ActionInput<'tickets', 'placeOrder'>, 'requestKey'
 
 export function usePlaceOrder(): Write<OrderInput, PlacedOrder> {
   const call = useCall();
-  const sendWithKey = useIdempotencyKey();
+  const sendWithKey = useIdempotencyKey({ keepsOnlyLatest: true });
   return useWrite(
     (input: OrderInput) =>
       sendWithKey(input, (requestKey) => call('tickets', 'placeOrder', { ...input, requestKey })),

@@ -15,7 +15,7 @@ async function pushesFor(context: Context, notification: AppNotification): Promi
     const words = wordNotification(
       notification,
       user.language,
-      createFormat(user.language, timeZone),
+      createFormat(user.language, timeZone, context.now()),
     );
     if (!words || user.mutedTopics.includes(words.topic)) return [];
     return { token, path, title: words.title, body: words.body };
