@@ -4,8 +4,11 @@ import { listenTargetsIn } from '../../dev/stack/chromium';
 import { addEvent } from '../../dev/world/events';
 import { addPerson, addVerified } from '../../dev/world/people';
 import { holdTickets } from '../../dev/world/tickets';
-import { nearestCity } from '../../server/src/features/places/cities';
+import { nearestCity, requireCity } from '../../server/src/features/places/cities';
 import { expect, test } from '../support/browser';
+
+/** Boise, Missoula and Bozeman: one city for each repeat, since repeats share a database. */
+const CITY_IDS_BY_REPEAT = ['5586437', '5666639', '5641727'];
 
 const button = (page, name) => page.getByRole('button', { name });
 
@@ -13,7 +16,7 @@ test('with location denied, Events asks for a city and lists, filters and maps i
   world,
   open,
 }) => {
-  const city = nearestCity({ lat: 43.614, lng: -116.203 });
+  const city = requireCity(CITY_IDS_BY_REPEAT[test.info().repeatEachIndex]);
   const [member] = await Promise.all([
     addPerson(world, { city: null }),
     addEvent(world, {
@@ -35,10 +38,10 @@ test('with location denied, Events asks for a city and lists, filters and maps i
   const page = await open(member.id, '/events', { permissions: [] });
   await button(page, 'Use my location').click();
   await expect(page.getByText('Location is turned off')).toBeVisible();
-  await page.getByRole('searchbox').fill('boise');
-  await button(page, /^Boise/).click();
+  await page.getByRole('searchbox').fill(city.name.toLowerCase());
+  await button(page, new RegExp(`^${city.name}`)).click();
 
-  await expect(button(page, 'Boise · 25 km')).toBeVisible();
+  await expect(button(page, `${city.name} · 25 km`)).toBeVisible();
   await expect(button(page, 'The Kiln')).toHaveText([/On now.*Basque Block Party/, /Spud Laughs/]);
   await button(page, 'Tonight').click();
   await expect(button(page, 'The Kiln')).toHaveText([/Basque Block Party/]);
@@ -54,7 +57,7 @@ test('with location denied, Events asks for a city and lists, filters and maps i
   await button(page, 'Show all events').click();
 
   await page.getByRole('tab', { name: 'Map' }).click();
-  await expect(page.getByRole('application').getByText('Boise')).toBeVisible();
+  await expect(page.getByRole('application').getByText(city.name)).toBeVisible();
   await button(page, '2 events').click();
   const pin = button(page, 'Spud Laughs, $25');
   const { x } = await pin.boundingBox();

@@ -138,7 +138,13 @@ test('a new act is rejected, approved on a second try, and found @profiles', asy
       )
       .toEqual([]);
     await desk.getByRole('tab', { name: 'Audit log' }).click();
-    await expect(desk.getByRole('button', { name: /an ID check.*Duarte Lima/ })).toHaveCount(2);
+    // Other tests share the audit log, so an entry may be past the first page.
+    const entries = desk.getByRole('button', { name: /an ID check.*Duarte Lima/ });
+    const showMoreButton = desk.getByRole('button', { name: 'Show more' });
+    await expect(async () => {
+      if (await showMoreButton.isVisible()) await showMoreButton.click({ timeout: 1000 });
+      await expect(entries).toHaveCount(2, { timeout: 1000 });
+    }).toPass({ timeout: 60_000 });
   });
 
   await test.step('a customer finds it, sees the photo and plays the video', async () => {

@@ -9,7 +9,7 @@ import { device, sample } from './recordedFirebase';
 export const WEB_URL = 'https://footlight.example';
 
 const App = createApp({
-  firebase: { auth: {}, db: {}, functions: {} },
+  firebase: { auth: { authStateReady: async () => undefined }, db: {}, functions: {} },
   platform,
   settings: { currency: 'USD', webUrl: WEB_URL },
   ports: {

@@ -64,6 +64,12 @@ describe('a toast', () => {
     expect(screen.getByText('Saved')).toBeOnTheScreen();
   });
 
+  test('is not replaced by a push', () => {
+    act(() => toast.news('Refund sent', '$25.00 went back.', jest.fn()));
+    expect(screen.queryByText('Refund sent')).toBeNull();
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+  });
+
   test('is announced to a screen reader', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Saved');
   });

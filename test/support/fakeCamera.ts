@@ -6,10 +6,14 @@ import { fromRoot } from '../../scripts/root';
 
 const [WIDTH, HEIGHT, FRAMES_A_SECOND] = [640, 480, 2];
 
-/** A Chromium whose camera plays a film. Call `show` before the page turns the camera on. */
+/** A Chromium whose camera plays a video file. Call `show` before the page turns the camera on. */
 export function fakeCamera(name) {
-  const film = fromRoot('.local/camera', `${name}.y4m`);
-  const flags = ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${film}`];
+  // One file for each worker process, since repeats run in parallel.
+  const videoPath = fromRoot('.local/camera', `${name}-${process.env.TEST_PARALLEL_INDEX}.y4m`);
+  const flags = [
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-video-capture=${videoPath}`,
+  ];
   return {
     launchOptions: { executablePath: chromiumPath(), args: [...CHROMIUM_FLAGS, ...flags] },
     /** Holds a picture up to the camera and takes it away, over and over. */
@@ -35,9 +39,9 @@ export function fakeCamera(name) {
       const header = Buffer.from(
         `YUV4MPEG2 W${WIDTH} H${HEIGHT} F${FRAMES_A_SECOND}:1 Ip A1:1 C420jpeg\n`,
       );
-      mkdirSync(dirname(film), { recursive: true });
+      mkdirSync(dirname(videoPath), { recursive: true });
       writeFileSync(
-        film,
+        videoPath,
         Buffer.concat([header, ...frames(held, heldSeconds), ...frames(away, awaySeconds)]),
       );
     },

@@ -20,8 +20,12 @@ export function restoreToast(): void {
 
 export const toast = {
   done: (text1: string): void => showToast({ type: 'success', text1 }),
-  news: (text1: string, text2?: string, onPress?: () => void): void =>
-    showToast({ type: 'info', text1, text2, props: { onPress } }),
+  info: (text1: string): void => showToast({ type: 'info', text1 }),
+  news(text1: string, text2: string, onPress: () => void): void {
+    // A push must not replace the result of the user's own action. It stays in the notification list.
+    if (visibleToast && visibleToast.type !== 'info') return;
+    showToast({ type: 'info', text1, text2, props: { onPress } });
+  },
   refusal: (error: unknown): void =>
     showToast({ type: 'error', text1: errorText(error), visibilityTime: 6000 }),
 };

@@ -32,7 +32,7 @@ export function ActPresentation({
   const services = useOfferedServices(act);
 
   function request(choice?: { day?: string; serviceId?: string }): void {
-    if (isOwn) toast.news(t('profile.ownRequest'));
+    if (isOwn) toast.info(t('profile.ownRequest'));
     else navigation.navigate('BookingRequest', { actId: act.id, ...requestParams, ...choice });
   }
 
