@@ -20,7 +20,8 @@ const pressButton = (page, name) => page.getByRole('button', { name, exact: true
 
 function failOnConsoleError(page) {
   page.on('console', (message) => {
-    if (message.type() === 'error') expect.soft(message.text(), page.url()).toBe('');
+    if (message.type() === 'error')
+      expect.soft(message.text(), `${page.url()}: ${message.location().url}`).toBe('');
   });
 }
 

@@ -15,7 +15,6 @@ export const notificationsActions = {
       token: z.string().min(1).max(4096),
       timeZone: z.string().max(64).refine(isTimeZone),
     }),
-    30,
   ),
   /** Needs no sign-in, so that a device that signed out offline can still do it. */
   forgetDevice: action()(z.object({ registrationId: z.uuid() }), 30),
