@@ -45,7 +45,8 @@ async function buildAll(): Promise<void> {
   requireClean('functions', Object.keys(metafile.inputs));
 
   // A store build compiles its own bytecode, and the compiler doesn't run on Arm Linux.
-  exportExpoApp('client', ['--platform', 'all', '--source-maps', '--no-bytecode']);
+  // Without --clear, Metro's cache keeps the EXPO_PUBLIC_ values of an earlier build.
+  exportExpoApp('client', ['--platform', 'all', '--source-maps', '--no-bytecode', '--clear']);
   for (const platform of ['web', 'ios', 'android'])
     requireClean(platform, takeSourceMaps(platform));
   printInitialScriptSize();
