@@ -122,7 +122,7 @@ export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactNode {
           label={t(isBooking ? 'checkout.backToBooking' : 'checkout.backToOrder')}
           onPress={leave}
         />
-      )}{' '}
+      )}
     </>
   );
 
