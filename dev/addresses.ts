@@ -12,6 +12,7 @@ export const SERVICES = [
   'websocket',
   'eventarc',
   'tasks',
+  'firestoreProxy',
 ] as const;
 export type ServiceName = (typeof SERVICES)[number];
 
@@ -22,7 +23,7 @@ export interface Addresses {
   functionUrl(name: string): string;
 }
 
-/** Ten ports in a row, so that one number moves them all. */
+/** One port for each service, in a row, so that one number moves them all. */
 export function addressesFrom(firstPort: number, host = LOOPBACK): Addresses {
   const port = (service: ServiceName): number => firstPort + SERVICES.indexOf(service);
   const url = (service: ServiceName): string => `http://${host}:${port(service)}`;

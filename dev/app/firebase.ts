@@ -12,7 +12,7 @@ export const firebase = connectFirebase(platform.session, {
 });
 
 connectAuthEmulator(firebase.auth, stack.url('auth'), { disableWarnings: true });
-connectFirestoreEmulator(firebase.db, stack.host, stack.port('firestore'));
+connectFirestoreEmulator(firebase.db, stack.host, stack.port('firestoreProxy'));
 connectFunctionsEmulator(firebase.functions, stack.host, stack.port('functions'));
 
 export async function signInAs(uid: string): Promise<void> {

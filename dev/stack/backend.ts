@@ -6,6 +6,7 @@ import { addressesFrom, type Addresses } from '../addresses';
 import { startStandInServer } from '../standIns/server';
 import { connectToEmulators } from './emulatorApp';
 import { startEmulators } from './emulators';
+import { startFirestoreProxy } from './firestoreProxy';
 import type { Lifetime } from './lifetime';
 import { redeliverCreations } from './redeliverCreations';
 
@@ -53,6 +54,7 @@ export async function startBackend(
   await emulators.ready;
   void emulators.exited.then(() => lifetime.end(1));
   lifetime.own(redeliverCreations(getFirestore(app)));
+  lifetime.own(await startFirestoreProxy(addresses, getFirestore(app)));
   const sweepUrl = addressesFrom(addresses.port('app')).functionUrl('runSweep');
   return { startSweep: () => startSweepTimer(lifetime, sweepUrl) };
 }

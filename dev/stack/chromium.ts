@@ -1,6 +1,7 @@
 import type { BrowserContext, Request } from '@playwright/test';
 import which from 'which';
 import { LOOPBACK } from '../addresses';
+import { parseListenTargets, type ListenTarget } from './listenTargets';
 
 export const CHROMIUM_FLAGS = [
   '--disable-background-networking',
@@ -24,16 +25,6 @@ export async function keepToLoopback(device: BrowserContext): Promise<void> {
   await device.route(elsewhere, (route) => route.abort());
 }
 
-/** Without a query, it is one document. */
-export interface ListenTarget {
-  query?: { parent: string; structuredQuery: object };
-}
-
 export function listenTargetsIn(request: Request): ListenTarget[] {
-  if (!request.url().includes('Firestore/Listen')) return [];
-  return [...new URLSearchParams(request.postData() ?? '')]
-    .filter(([name]) => name.endsWith('___data__'))
-    .flatMap(
-      ([, message]) => (JSON.parse(message) as { addTarget?: ListenTarget }).addTarget ?? [],
-    );
+  return parseListenTargets(request.url(), request.postData());
 }

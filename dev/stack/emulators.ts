@@ -27,7 +27,7 @@ function writeConfig({ addresses, functionsDirectory }: EmulatorOptions): string
   const emulators = {
     ...template.emulators,
     auth: at('auth', shared),
-    firestore: { ...at('firestore', shared), websocketPort: addresses.port('websocket') },
+    firestore: { ...at('firestore'), websocketPort: addresses.port('websocket') },
     functions: at('functions', shared),
     hub: at('hub'),
     logging: at('logging'),

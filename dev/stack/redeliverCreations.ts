@@ -13,7 +13,7 @@ const COLLECTION_IDS = [
 ];
 
 // Two commits, because one that changes nothing keeps the update time.
-async function bumpUpdateTime(ref: DocumentReference): Promise<void> {
+export async function bumpUpdateTime(ref: DocumentReference): Promise<void> {
   await ref.update({ isRedelivered: true });
   await ref.update({ isRedelivered: FieldValue.delete() });
 }

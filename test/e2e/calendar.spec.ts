@@ -43,7 +43,7 @@ test('bookings and tickets are listed, exported, kept offline and dropped when c
   await expect(entry(page, /Almanac/)).toHaveCount(0);
 
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('Leap Night'));
-  await page.route(`${testStack.url('firestore')}/**`, (route) => route.abort());
+  await page.route(`${testStack.url('firestoreProxy')}/**`, (route) => route.abort());
   await page.reload();
   await expect(entry(page, /2 tickets.*Leap Night/)).toBeVisible();
   await page.context().setOffline(true);

@@ -1,4 +1,4 @@
-import { addressesFrom, firstPortSetting } from '../../dev/addresses';
+import { addressesFrom, firstPortSetting, SERVICES } from '../../dev/addresses';
 
 // Beside the ports of `npm run dev`, so that tests never touch its data.
-export const testStack = addressesFrom(firstPortSetting() + 10);
+export const testStack = addressesFrom(firstPortSetting() + SERVICES.length);
