@@ -17,8 +17,9 @@ const REFRESH_DELAY_MS = 2000;
 async function scheduleRefresh(db: Firestore, target: ListenTarget): Promise<void> {
   const listenTimeMs = Date.now();
   await setTimeout(REFRESH_DELAY_MS, undefined, { ref: false });
-  // It fails if the document has been deleted meanwhile.
-  await refreshListeners(db, target, listenTimeMs).catch(() => undefined);
+  await refreshListeners(db, target, listenTimeMs).catch((error: unknown) =>
+    console.warn(`Refreshing a listener failed: ${String(error)}`),
+  );
 }
 
 /**

@@ -1,5 +1,4 @@
 import type { Request, RequestHandler } from 'express';
-import { setTimeout } from 'node:timers/promises';
 
 const RECONNECT_TIMEOUT_MS = 10_000;
 
@@ -7,18 +6,15 @@ const RECONNECT_TIMEOUT_MS = 10_000;
  * Ends the WebChannel session of a client whose stream closes and isn't reopened. The emulator would
  * keep evaluating that session's listeners on every write, and slow down with each closed page.
  */
-export function terminateAbandonedSessions(
-  emulatorUrl: string,
-  timeoutMs = RECONNECT_TIMEOUT_MS,
-): RequestHandler {
+export function terminateAbandonedSessions(emulatorUrl: string): RequestHandler {
   const latestStreams = new Map<string, Request>();
 
-  async function terminateUnlessReopened(sessionId: string, stream: Request): Promise<void> {
-    await setTimeout(timeoutMs, undefined, { ref: false });
+  function terminateUnlessReopened(sessionId: string, stream: Request): void {
     if (latestStreams.get(sessionId) !== stream) return;
     latestStreams.delete(sessionId);
     const query = new URLSearchParams({ VER: '8', SID: sessionId, TYPE: 'terminate' });
-    await fetch(`${emulatorUrl}${stream.path}?${query}`).catch(() => undefined);
+    // It fails if the emulator has stopped meanwhile.
+    fetch(`${emulatorUrl}${stream.path}?${query}`).catch(() => undefined);
   }
 
   return (request, response, next) => {
@@ -26,7 +22,9 @@ export function terminateAbandonedSessions(
     // WebChannel marks its server-to-client stream with RID=rpc.
     if (requestId === 'rpc' && typeof sessionId === 'string') {
       latestStreams.set(sessionId, request);
-      response.once('close', () => void terminateUnlessReopened(sessionId, request));
+      response.once('close', () =>
+        setTimeout(() => terminateUnlessReopened(sessionId, request), RECONNECT_TIMEOUT_MS).unref(),
+      );
     }
     next();
   };
