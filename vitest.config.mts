@@ -11,6 +11,7 @@ export default defineConfig({
             '{domain,server,client,dev,scripts}/**/*.test.ts',
             'test/{contracts,locales,support}/**/*.test.ts',
           ],
+          setupFiles: 'test/support/seedProperties.ts',
         },
       },
       {
@@ -18,7 +19,7 @@ export default defineConfig({
           name: 'server',
           include: ['test/{rules,integration,races}/**/*.test.ts'],
           globalSetup: 'test/support/startEmulators.ts',
-          setupFiles: 'test/support/watchQueries.ts',
+          setupFiles: ['test/support/seedProperties.ts', 'test/support/watchQueries.ts'],
           // Each test has a database of its own, so files can share loaded modules.
           isolate: false,
           testTimeout: 90_000,

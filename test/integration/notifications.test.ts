@@ -46,6 +46,18 @@ test("a push is in the person's language, and goes once though the trigger fires
   ]);
 });
 
+test.each([
+  ['2027-06-12T18:00:00Z', false],
+  ['2028-06-10T18:00:00Z', true],
+])('a push in 2027 about %s includes the year: %s', async (instant, expected) => {
+  const { id } = await addPerson(world);
+  await register(id, 'phone');
+  const details = { stageName: 'Nova', startAt: new Date(instant) };
+  await deliver({ ...(await tell(id)), kind: 'bookingDeclined', details });
+  const [{ body }] = await world.standIns.push.collect('phone');
+  expect(body.includes(instant.slice(0, 4))).toBe(expected);
+});
+
 test('a notification that was read before its trigger ran is not pushed', async () => {
   const { id } = await addPerson(world);
   await register(id, 'phone');

@@ -27,7 +27,8 @@ test.concurrent.each([
       seed: 7,
       operations,
       isFinished: (results) =>
-        results.length >= minOperationCount && hasEachSucceeded(operations, results),
+        results.at(-1).outcome === 'failed' ||
+        (results.length >= minOperationCount && hasEachSucceeded(operations, results)),
     });
     expect(violations).toEqual([]);
   },

@@ -73,13 +73,14 @@ test('late money and a new buyer never both get the last seat', async () => {
   const { id } = await holdTickets(world, people[0], tier);
   const paymentId = await startPayment(world, people[0], { kind: 'order', id });
   world.advance(HOLD_TIME);
-  await race(world, [
+  const outcomes = await race(world, [
     (instance) => finishPayment(instance, paymentId),
     (instance) => holdTickets(instance, people[1], tier),
   ]);
   const seated = (await all('orders')).filter(({ state }) => state !== 'failed');
   const { refundedCents } = await world.standIns.payments.totals();
   expect([seated.length, await sold()]).toEqual([1, 1]);
+  expect(outcomes).toEqual([seated[0].id === id ? 'soldOut' : 'won', 'won']);
   expect(refundedCents).toBe(seated[0].id === id ? 0 : 2500);
 });
 

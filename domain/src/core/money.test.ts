@@ -34,6 +34,5 @@ test('reads back every amount that it shows', () => {
     fc.property(fc.nat(1e9), locales, currencies, (cents, locale, currency) => {
       expect(parseAmount(formatMoney(cents, locale, currency), locale, currency)).toBe(cents);
     }),
-    { seed: 1 },
   );
 });
