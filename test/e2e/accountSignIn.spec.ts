@@ -3,8 +3,8 @@ import { addPerson } from '../../dev/world/people';
 import { find } from '../../server/src/core/read';
 import { expect, test } from '../support/browser';
 import { anotherCode, mailedCode } from '../support/signInCode';
+import { press } from '../support/studio';
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const newEmail = () => `${crypto.randomUUID()}@footlight.test`;
 const userWith = async (world, email) =>
   find(world.collection('users').doc((await world.auth.getUserByEmail(email)).uid));
@@ -63,7 +63,7 @@ test('a newcomer signs up by code, denies location, and puts verification off', 
   await page.getByRole('button', { name: /^São Paulo Brazil/ }).click();
   await press(page, "I'll do it later");
 
-  await expect(page.getByRole('button', { name: /São Paulo · 25 km/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /São Paulo\s· 25\skm/ })).toBeVisible();
   expect(await userWith(world, email)).toMatchObject({ roles: ['member'], lat: null });
   await page.reload();
   await page.getByRole('tab', { name: 'Profile' }).click();
@@ -116,4 +116,17 @@ test('Apple joins an account by its address once, and a link waits for the sign-
   const second = await open(null, '/profile');
   await answerProvider(second, 'Apple', email);
   await expect(second.getByRole('heading', { name: 'Imke Larsen' })).toBeVisible();
+});
+
+test('Back on the first sign-up step asks before it signs out', async ({ world, open }) => {
+  const email = newEmail();
+  const page = await open(null);
+  await press(page, 'Continue with email');
+  const boxes = await askForCode(page, email);
+  await boxes.fill(await mailedCode(world, email));
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Robin');
+  await press(page, 'Back');
+  await expect(page.getByText("Your account isn't set up yet.")).toBeVisible();
+  await press(page, 'Sign out');
+  await expect(page.getByRole('button', { name: 'Continue with email' })).toBeVisible();
 });

@@ -23,7 +23,8 @@ test('a ticket’s QR code is admitted once through the camera @check-07', async
     permissions: ['camera'],
   });
   await door.getByRole('button', { name: 'Scan tickets' }).click();
-  await expect(door.getByRole('heading', { name: 'Admitted' })).toBeVisible();
+  // Only an admission can be undone. Its heading lasts only until the video loops.
+  await expect(door.getByRole('button', { name: 'Undo' })).toBeVisible();
   await expect(door.getByText('1 checked in')).toBeVisible();
   await expect(attendance).toContainText('100% of 1 · 0 still to come');
 

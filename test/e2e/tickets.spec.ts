@@ -1,7 +1,7 @@
 import { after, DAY, HOUR } from '@footlight/domain';
 import { addEvent } from '../../dev/world/events';
 import { addPerson } from '../../dev/world/people';
-import { buyTickets } from '../../dev/world/tickets';
+import { buyTickets, passOn } from '../../dev/world/tickets';
 import { announceEventChange } from '../../server/src/features/tickets/announceEventChange';
 import { unwindEvent } from '../../server/src/features/tickets/unwindEvent';
 import { expect, test } from '../support/browser';
@@ -178,6 +178,14 @@ test('a free ticket is issued at once, and a friend claims it by link', async ({
   await expect(heading(page, 'You have no tickets for this event')).toBeVisible();
   await page.goto(link);
   await expect(heading(page, 'This link no longer works')).toBeVisible();
+});
+
+test('a ticket keeps its number after an earlier one is sent on', async ({ world, open }) => {
+  const { event, buyer, other } = await onSale(world);
+  const { tickets } = await buyTickets(world, buyer, event.tiers[0], 2);
+  await passOn(world, tickets[0], other);
+  const page = await open(buyer, `/tickets/${event.id}`);
+  await expect(shown(page, '2 of 2')).toBeVisible();
 });
 
 test('a new venue offers a refund, and a cancellation voids what is left', async ({

@@ -4,16 +4,17 @@ import { DeviceEventEmitter, Linking } from 'react-native';
 import { createApp } from '../../client/src/createApp';
 import { platform } from '../../client/src/platform';
 import { identityProvidersFor } from '../../client/src/services/account/identityProviders';
-import { device, sample } from './recordedFirebase';
+import { authStateReady, device, sample } from './recordedFirebase';
 
 export const WEB_URL = 'https://footlight.example';
+export const media = { url: jest.fn(async (key) => `file:///${key}`) };
 
 const App = createApp({
-  firebase: { auth: { authStateReady: async () => undefined }, db: {}, functions: {} },
+  firebase: { auth: { authStateReady }, db: {}, functions: {} },
   platform,
   settings: { currency: 'USD', webUrl: WEB_URL },
   ports: {
-    media: { url: async (key) => `file:///${key}` },
+    media,
     identityProviders: identityProvidersFor({
       googleClientId: 'google-client',
       appleClientId: 'apple-client',

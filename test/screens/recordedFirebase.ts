@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 export const { sample, records, answers } = unpackDates(
   JSON.parse(readFileSync('.local/sample.json', 'utf8')),
 );
-export const device = { uid: null, hasCameraPermission: true, calls: [] };
+export const device = { uid: null, isAuthPending: false, hasCameraPermission: true, calls: [] };
 
 const OPERATORS = {
   '==': (actual, expected) => actual === expected,
@@ -65,18 +65,22 @@ const authListeners = new Set();
 const getCurrentUser = () => device.uid && { uid: device.uid, emailVerified: true };
 
 export function setCurrentUser(uid) {
-  device.uid = uid;
+  Object.assign(device, { uid, isAuthPending: false });
   for (const listener of authListeners) listener(getCurrentUser());
 }
 
+export async function authStateReady() {
+  if (device.isAuthPending) await new Promise((resolve) => authListeners.add(resolve));
+}
+
 export const auth = {
-  initializeAuth: () => ({ authStateReady: async () => undefined }),
+  initializeAuth: () => ({ authStateReady }),
   getReactNativePersistence: (storage) => storage,
   onAuthStateChanged(_auth, listener) {
-    const cancelEmit = emitAsync(listener, getCurrentUser());
+    const cancelEmit = device.isAuthPending ? null : emitAsync(listener, getCurrentUser());
     authListeners.add(listener);
     return () => {
-      cancelEmit();
+      cancelEmit?.();
       authListeners.delete(listener);
     };
   },

@@ -65,7 +65,7 @@ function SignedIn({
 export function SessionGate(): ReactNode {
   const session = useSession();
   const complete = session?.hasEmail ? session : null;
-  const initialUrl = useInitialUrl(complete?.uid ?? null);
+  const initialUrl = useInitialUrl(complete && !complete.isUnconfirmed ? complete.uid : null);
   useQuickReconnect();
   if (session === undefined) return null;
   return (

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Icon, type IconName } from '../text/Icon';
@@ -45,8 +45,13 @@ const CONFIG: ToastConfig = {
   error: (params) => <ToastCard {...params} tone="accent-ink" icon="alert-circle" />,
 };
 
+// A browser drops a click on Back if the toast slides across it before the button is released.
+const ANIMATION = Platform.select({ web: { type: 'timing', duration: 0 } as const });
+
 /** Toasts appear in the host that mounted last. A modal covers the app's, so it needs its own. */
 export function ToastHost(): ReactNode {
   useEffect(() => () => restoreToast(), []);
-  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 60} />;
+  return (
+    <Toast config={CONFIG} animationConfig={ANIMATION} topOffset={useSafeAreaInsets().top + 60} />
+  );
 }

@@ -14,6 +14,7 @@ import {
   useDebounced,
 } from '../../components';
 import { useAnswer } from '../../services/core/actions';
+import { UNSAVED } from '../../services/core/live';
 
 interface Props {
   autoFocus?: boolean;
@@ -32,7 +33,7 @@ export function CitySearch({ autoFocus, onChoose }: Props): ReactNode {
       enabled: text !== '',
       staleTime: Infinity,
       placeholderData: keepPreviousData,
-      meta: { keepOffline: false },
+      meta: UNSAVED,
     },
   );
   return (

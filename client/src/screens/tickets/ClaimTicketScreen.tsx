@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Button, EmptyState, Fact, Loaded, Screen, Skeleton, Text } from '../../components';
 import { useAction, useAnswer } from '../../services/core/actions';
+import { UNSAVED } from '../../services/core/live';
 import { formatAddress } from '../events/directions';
 import { useAppNavigation, type ScreenProps } from '../navigation';
 import { EventStub } from './EventStub';
@@ -11,7 +12,7 @@ export function ClaimTicketScreen({ route }: ScreenProps<'ClaimTicket'>): ReactN
   const link = { ticketId: route.params.ticketId, token: route.params.token };
   const { t } = useTranslation('tickets');
   const navigation = useAppNavigation();
-  const source = useAnswer('tickets', 'viewOffer', link, { meta: { keepOffline: false } });
+  const source = useAnswer('tickets', 'viewOffer', link, { meta: UNSAVED });
   const claim = useAction('tickets', 'claimTicket');
   const offer = source.data;
   const show = ({ eventId }: { eventId: string }): void =>

@@ -6,6 +6,8 @@ export interface Session {
   hasEmail: boolean;
   /** What a provider calls the person. */
   suggestedName: string;
+  /** Set on a saved session until Firebase Auth responds, which may find it revoked. */
+  isUnconfirmed?: boolean;
 }
 
 const STORAGE_KEY = 'footlight.session';

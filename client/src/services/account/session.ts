@@ -27,7 +27,7 @@ export function useSession(): Session | null | undefined {
     // Firebase Auth reloads the user before its first callback, which on a weak signal lasts until
     // the request's timeout. Saved tickets must open before that.
     void loadSession().then((saved) => {
-      if (saved && !hasAuthResponded) applySession(saved);
+      if (saved && !hasAuthResponded) applySession({ ...saved, isUnconfirmed: true });
     });
 
     return onAuthStateChanged(auth, (user) => {

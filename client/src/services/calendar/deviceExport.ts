@@ -5,6 +5,7 @@ import type { CalendarMirror } from '../../platform/types/calendar';
 import { useAccount } from '../../provider/account';
 import { accountStorageKey } from '../core/accountCache';
 import type { Write } from '../core/actions';
+import { UNSAVED } from '../core/live';
 
 /** Work on the device's calendar. It runs offline too, and one piece at a time, so nothing is added twice. */
 export function useCalendarTask<Input = void>(task: (input: Input) => Promise<void>): Write<Input> {
@@ -34,7 +35,7 @@ export function useMirrorSetting(mirror: CalendarMirror): MirrorSetting {
     queryKey,
     queryFn: async () => (await AsyncStorage.getItem(storageKey)) === 'true',
     networkMode: 'always',
-    meta: { keepOffline: false },
+    meta: UNSAVED,
   });
   const change = useCalendarTask(async (shouldMirror: boolean) => {
     if (shouldMirror && !(await mirror.requestAccess())) throw calendarRefusal('denied');

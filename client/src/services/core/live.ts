@@ -26,7 +26,7 @@ export interface LiveOptions {
   keepOffline?: boolean;
 }
 
-/** For other people's cases, which stay off an agent's device. */
+/** For other people's data, and for data that is misleading once outdated. */
 export const UNSAVED = { keepOffline: false };
 
 type Listen<Data> = (

@@ -5,6 +5,7 @@ import { useFormat } from '../../locales/format';
 import type { PushMessage, PushService } from '../../ports';
 import { useRuntime } from '../../provider/runtime';
 import { useCall } from '../core/actions';
+import { UNSAVED } from '../core/live';
 
 const REGISTRATION_KEY = 'footlight.pushRegistration';
 
@@ -25,7 +26,7 @@ export function usePushRegistration(): 'registered' | 'refused' | undefined {
     queryFn: push ? () => register(push) : skipToken,
     // Someone who refused may come back from the system's settings having allowed it.
     staleTime: ({ state }) => (state.data === 'registered' ? Infinity : 0),
-    meta: { keepOffline: false },
+    meta: UNSAVED,
   }).data;
 }
 

@@ -4,6 +4,7 @@ import { createURL } from 'expo-linking';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useRuntime } from '../../provider/runtime';
 import { useCall, useWrite } from '../core/actions';
+import { UNSAVED } from '../core/live';
 
 /** How the provider's page closed, where a link reports it: `yes` is the provider's own redirect. */
 export type CheckoutReturn = 'yes' | 'dismissed';
@@ -59,7 +60,7 @@ export function useCheckout(purchase: Purchase, returned?: CheckoutReturn): Chec
     refetchInterval: ({ state }) =>
       state.data?.state === 'pending' && (state.dataUpdateCount < QUICK_POLLS ? 1000 : 5000),
     gcTime: 0,
-    meta: { keepOffline: false },
+    meta: UNSAVED,
   });
 
   const begin = useEffectEvent(() => hasReturned || visit.mutate());

@@ -2,14 +2,12 @@ import type { Order } from '@footlight/domain';
 import { doc, limit, query, where } from 'firebase/firestore';
 import { useAccount } from '../../provider/account';
 import { useCollections } from '../core/collections';
-import { useLiveDoc, useLiveList, type Live } from '../core/live';
+import { UNSAVED, useLiveDoc, useLiveList, type Live } from '../core/live';
 
 /** Never saved: after a restart, an old copy would ask for a payment that has since been made. */
 export function useOrder(orderId: string | null): Live<Order | null> {
   const orders = useCollections()('orders');
-  return useLiveDoc(orderId ? doc(orders, encodeURIComponent(orderId)) : null, {
-    keepOffline: false,
-  });
+  return useLiveDoc(orderId ? doc(orders, encodeURIComponent(orderId)) : null, UNSAVED);
 }
 
 /** The order with which the person holds seats for an event, if there is one. */
@@ -21,5 +19,5 @@ export function usePendingOrder(eventId: string): Order | undefined {
     where('state', '==', 'pending'),
     limit(1),
   );
-  return useLiveList(['pendingOrder', eventId], pending, { keepOffline: false }).data?.[0];
+  return useLiveList(['pendingOrder', eventId], pending, UNSAVED).data?.[0];
 }

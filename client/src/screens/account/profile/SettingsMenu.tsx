@@ -1,27 +1,19 @@
 import { TRADING_ROLES } from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { askToConfirm, ListGroup, ListRow } from '../../../components';
+import { ListGroup, ListRow } from '../../../components';
 import { useAccount } from '../../../provider/account';
-import { useSignOut } from '../../../services/account/session';
 import { useAppNavigation } from '../../navigation';
 import { LocationRow } from '../settings/LocationRow';
 import { AppearanceRow, LanguageRow } from '../settings/PreferenceRows';
+import { useConfirmSignOut } from '../useConfirmSignOut';
 import { RemoveRoleRow } from './RemoveRoleRow';
 
 export function SettingsMenu(): ReactNode {
   const { t } = useTranslation(['account', 'notifications']);
   const { navigate } = useAppNavigation();
   const { email, roles, verification } = useAccount();
-  const signOut = useSignOut();
-  const confirmSignOut = async (): Promise<void> => {
-    const question = {
-      title: t('signOut.title'),
-      body: t('signOut.body'),
-      confirmLabel: t('signOut.action'),
-    };
-    if (await askToConfirm(question)) await signOut();
-  };
+  const confirmSignOut = useConfirmSignOut(t('signOut.body'));
   return (
     <>
       <ListGroup title={t('settings.title')}>

@@ -14,6 +14,7 @@ import {
 } from '../../../components';
 import { useSignOut } from '../../../services/account/session';
 import { useAnswer, useCall, useWrite } from '../../../services/core/actions';
+import { UNSAVED } from '../../../services/core/live';
 import { ObligationList } from './ObligationList';
 
 const EFFECTS = [
@@ -31,7 +32,7 @@ export function DeleteAccountScreen(): ReactNode {
     'account',
     'obligations',
     {},
-    { enabled: useIsFocused(), meta: { keepOffline: false } },
+    { enabled: useIsFocused(), meta: UNSAVED },
   );
   const deletion = useWrite(async () => {
     await call('account', 'delete', {});

@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceRow, ErrorNotice, FormText, ListGroup } from '../../../components';
-import { useSignOut } from '../../../services/account/session';
 import { LegalLinks } from '../legal/LegalLinks';
+import { useConfirmSignOut } from '../useConfirmSignOut';
 import type { SignUpProps } from './params';
 import { StepScreen } from './StepScreen';
 
 export function NameStep({ navigation, route }: SignUpProps<'Name'>): ReactNode {
   const { t } = useTranslation(['account', 'common']);
-  const signOut = useSignOut();
+  const confirmSignOut = useConfirmSignOut(t('signUp.name.signOut'));
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(introductionSchema),
     defaultValues: { displayName: route.params.suggestedName, acceptsTerms: false },
@@ -24,7 +24,7 @@ export function NameStep({ navigation, route }: SignUpProps<'Name'>): ReactNode 
   return (
     <StepScreen
       step="name"
-      onBack={signOut}
+      onBack={confirmSignOut}
       footer={<Button label={t('common:continue')} onPress={next} />}
     >
       <FormText

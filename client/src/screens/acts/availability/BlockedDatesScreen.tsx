@@ -77,7 +77,8 @@ function BlockedDates({ act }: { act: EntertainerProfile }): ReactNode {
     };
   };
   const onSuccess = (): void => {
-    setRange(null);
+    // Keeps a selection that was made during the save.
+    setRange((current) => (current === range ? null : current));
     setReason('');
   };
 

@@ -17,6 +17,7 @@ import {
 } from '../../../components';
 import { useFormat } from '../../../locales/format';
 import { useAnswer, useWrite } from '../../../services/core/actions';
+import { UNSAVED } from '../../../services/core/live';
 import type { DoorScans } from '../../../services/door/scans';
 import { useScanText } from './useScanText';
 
@@ -38,7 +39,7 @@ export function NameSearchSheet({ event, scans, onClose }: Props): ReactNode {
     'door',
     'search',
     { eventId: event.id, name },
-    { enabled, gcTime: 0, meta: { keepOffline: false } },
+    { enabled, gcTime: 0, meta: UNSAVED },
   );
   const change = useWrite(
     async (ticket: DoorTicket): Promise<string | null> => {

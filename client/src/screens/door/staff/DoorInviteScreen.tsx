@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Loaded, Notice, Screen, Skeleton } from '../../../components';
 import { errorText } from '../../../locales/format';
 import { useAction, useAnswer } from '../../../services/core/actions';
+import { UNSAVED } from '../../../services/core/live';
 import { isPassing } from '../../../services/core/refusals';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { DoorEventCard } from './DoorEventCard';
@@ -11,12 +12,7 @@ export function DoorInviteScreen({ route }: ScreenProps<'DoorInvite'>): ReactNod
   const { t } = useTranslation('door');
   const navigation = useAppNavigation();
   const { eventId, token } = route.params;
-  const invite = useAnswer(
-    'door',
-    'previewInvite',
-    { eventId, token },
-    { meta: { keepOffline: false } },
-  );
+  const invite = useAnswer('door', 'previewInvite', { eventId, token }, { meta: UNSAVED });
   const join = useAction('door', 'join');
   const isInvalid = invite.error !== null && !isPassing(invite.error);
   const accept = (): void =>
