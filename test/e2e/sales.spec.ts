@@ -99,6 +99,17 @@ test("an admin refunds another promoter's order", async ({ world, open }) => {
   await expect(page.getByRole('group', { name: 'Net $0.00' })).toBeVisible();
 });
 
+test("today's sales follow the venue's day when the device is further east", async ({
+  world,
+  open,
+}) => {
+  const { event, ticket } = await addSoldNight(world.at('2027-01-05T23:00:00Z'));
+  const page = await open(null, '/', { timezoneId: 'Asia/Tokyo' });
+  await page.clock.setFixedTime(ticket.orderedAt);
+  await page.goto(`/promoter#as=${event.promoterId}`);
+  await expect(revenueOn(page)).toContainText('$25 sold today');
+});
+
 test('the dashboard totals every event, and a paid-out order can’t be refunded', async ({
   world,
   open,

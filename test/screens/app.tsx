@@ -15,6 +15,13 @@ const App = createApp({
   settings: { currency: 'USD', webUrl: WEB_URL },
   ports: {
     media,
+    push: {
+      register: async () => null,
+      onMessage(listener) {
+        const subscription = DeviceEventEmitter.addListener('push', listener);
+        return () => subscription.remove();
+      },
+    },
     identityProviders: identityProvidersFor({
       googleClientId: 'google-client',
       appleClientId: 'apple-client',
@@ -35,5 +42,6 @@ export function launchApp(person, url) {
 }
 
 export const receiveUrl = (url) => act(() => DeviceEventEmitter.emit('url', { url }));
+export const receivePush = (push) => act(() => DeviceEventEmitter.emit('push', push));
 export const pressByLabel = async (label) => fireEvent.press(await screen.findByLabelText(label));
 export const findNativeView = (type) => waitFor(() => screen.UNSAFE_getByType(type));

@@ -52,6 +52,10 @@ export function AppNavigation({ initialUrl, startsWithVerification }: Props): Re
       JSON.stringify(current?.params) === JSON.stringify(route?.params)
     );
   };
+  // An order's confirmation already announces its tickets.
+  const isAlreadyShown = (route: LinkedRoute | undefined): boolean =>
+    isCurrentRoute(route) ||
+    (route?.name === 'EventTickets' && navigation.getCurrentRoute()?.name === 'Order');
   const openRoute = (route: LinkedRoute): void => {
     if (!isCurrentRoute(route)) navigation.dispatch(createOpenAction(route));
   };
@@ -61,7 +65,7 @@ export function AppNavigation({ initialUrl, startsWithVerification }: Props): Re
   useUrlListener(({ route }) => openRoute(route));
   usePushMessages(({ title, body, path, wasOpened }) => {
     if (wasOpened) openPath(path);
-    else if (!isCurrentRoute(findRouteByPath(path))) toast.news(title, body, () => openPath(path));
+    else if (!isAlreadyShown(findRouteByPath(path))) toast.news(title, body, () => openPath(path));
   });
 
   return (

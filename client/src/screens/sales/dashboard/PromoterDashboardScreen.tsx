@@ -105,7 +105,7 @@ export function PromoterDashboardScreen(): ReactNode {
           <>
             {list.some(({ status }) => status !== 'draft') && (
               <Loaded source={sales} skeleton={<Skeleton heights={[230]} />}>
-                {(figures) => <TotalsCard sales={figures} />}
+                {(figures) => <TotalsCard sales={figures} events={list} />}
               </Loaded>
             )}
             <EventGroups events={list} sales={sales.data} />

@@ -1,4 +1,11 @@
-import { dayIn, salesByDay, salesTotalsOf, shiftDay, type EventSales } from '@footlight/domain';
+import {
+  dayIn,
+  salesByDay,
+  salesTotalsOf,
+  shiftDay,
+  type EventSales,
+  type LiveEvent,
+} from '@footlight/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components';
@@ -11,16 +18,24 @@ import { useSalesBars } from '../useSalesBars';
 
 const CHART_DAYS = 14;
 
-export function TotalsCard({ sales }: { sales: EventSales[] }): ReactNode {
+interface Props {
+  sales: EventSales[];
+  /** At least one. */
+  events: LiveEvent[];
+}
+
+export function TotalsCard({ sales, events }: Props): ReactNode {
   const { t } = useTranslation('sales');
-  const { money, price, number, timeZone } = useFormat();
+  const { money, price, number } = useFormat();
   const { currency } = useRuntime().settings;
   const bars = useSalesBars(currency);
   const daysOfEvents = sales.map(({ days = {} }) => days);
-  // Days are the venues', and one further east may be in tomorrow already.
-  const today = daysOfEvents
-    .flatMap(Object.keys)
-    .reduce((a, b) => (b > a ? b : a), dayIn(useNow(), timeZone));
+  const now = useNow();
+  // Sales are counted by each venue's day, so today is the day at the venue furthest east.
+  const today = [
+    ...events.map(({ timeZone }) => dayIn(now, timeZone)),
+    ...daysOfEvents.flatMap(Object.keys),
+  ].reduce((latest, day) => (day > latest ? day : latest));
   const days = salesByDay(daysOfEvents, today, shiftDay(today, 1 - CHART_DAYS));
   const todayCents = days.at(-1)?.cents ?? 0;
   const { netCents, sold } = salesTotalsOf(...sales);
