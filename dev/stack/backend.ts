@@ -9,6 +9,7 @@ import { startEmulators } from './emulators';
 import { startFirestoreProxy } from './firestoreProxy';
 import type { Lifetime } from './lifetime';
 import { redeliverCreations } from './redeliverCreations';
+import { scheduleRefresh } from './refreshListeners';
 
 const SWEEP_INTERVAL_MS = 5000;
 const ERROR_LINE = /"severity":"ERROR"|Error\b|ERROR/;
@@ -53,8 +54,9 @@ export async function startBackend(
   );
   await emulators.ready;
   void emulators.exited.then(() => lifetime.end(1));
-  lifetime.own(redeliverCreations(getFirestore(app)));
-  lifetime.own(await startFirestoreProxy(addresses, getFirestore(app)));
+  const db = getFirestore(app);
+  lifetime.own(redeliverCreations(db));
+  lifetime.own(await startFirestoreProxy(addresses, (target) => void scheduleRefresh(db, target)));
   const sweepUrl = addressesFrom(addresses.port('app')).functionUrl('runSweep');
   return { startSweep: () => startSweepTimer(lifetime, sweepUrl) };
 }

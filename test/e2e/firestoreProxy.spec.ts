@@ -5,7 +5,7 @@ import { keepToLoopback } from '../../dev/stack/chromium';
 import { expect, test } from '../support/browser';
 import { testStack } from '../support/testStack';
 
-// Without the proxy, about one listener in a hundred misses its write.
+// Without a refresh, one listener in a few hundred misses its write.
 const LISTENER_COUNT = 400;
 
 const CLIENT_SOURCE = `
