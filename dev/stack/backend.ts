@@ -56,7 +56,11 @@ export async function startBackend(
   void emulators.exited.then(() => lifetime.end(1));
   const db = getFirestore(app);
   lifetime.own(redeliverCreations(db));
-  lifetime.own(await startFirestoreProxy(addresses, (target) => void scheduleRefresh(db, target)));
+  lifetime.own(
+    await startFirestoreProxy(addresses, (emulatorUrl, target) =>
+      scheduleRefresh(db, emulatorUrl, target),
+    ),
+  );
   const sweepUrl = addressesFrom(addresses.port('app')).functionUrl('runSweep');
   return { startSweep: () => startSweepTimer(lifetime, sweepUrl) };
 }
